@@ -1,0 +1,43 @@
+const ESM_PACKAGES = [
+  '@dr.pogodin',
+  '@shopify/flash-list',
+  'react-native-zoom-toolkit',
+  'uuid',
+].join('|');
+
+const sharedOptions = { roots: ['<rootDir>/src', '<rootDir>/test'] };
+
+/** Services, stores, the real server and Chromium: everything that renders no component. */
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/platform/native/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}))`],
+};
+
+/** Components, screens and native adapters, under the preset of one phone platform. */
+function createPhoneProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const [packagePattern, ...otherPatterns] = require(
+    `${preset}/jest-preset`,
+  ).transformIgnorePatterns;
+  return {
+    ...sharedOptions,
+    preset,
+    testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPhoneTests.ts'],
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  // On a cold cache, the first test of a file also transforms the routes.
+  testTimeout: 120_000,
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+};

@@ -1,0 +1,17 @@
+export const common = {
+  appName: 'PageFerry',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  rename: 'Rename',
+  retry: 'Retry',
+  save: 'Save',
+  tryAgain: 'Try again',
+  documentCount_one: '{{count, number}} document',
+  documentCount_other: '{{count, number}} documents',
+  pageCount_one: '{{count, number}} page',
+  pageCount_other: '{{count, number}} pages',
+  pdfCount_one: '{{count, number}} PDF',
+  pdfCount_other: '{{count, number}} PDFs',
+};
