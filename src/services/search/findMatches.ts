@@ -1,0 +1,39 @@
+import { foldText } from './foldText';
+
+/** UTF-16 indexes, as `String.prototype.slice` takes them. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** A character with what composes with it: marks, half-width voicing, Hangul vowels and finals. */
+const CLUSTER = /\S[\p{M}\uff9e\uff9f\u1160-\u11ff\u314f-\u3163]*/gu;
+
+/** Returns the ranges of `text` that match `query`, in order. No range overlaps or splits a cluster. */
+export function findMatches(text: string, query: string, maxCount = Infinity): TextRange[] {
+  const foldedQuery = foldText(query);
+  if (foldedQuery === '') return [];
+  const foldedText = foldText(text);
+  const foldedClusters = new Map<string, string>();
+  const matches: TextRange[] = [];
+
+  // Folding changes lengths, so the loop steps through `text` and `foldedText` together.
+  let foldedIndex = 0;
+  let foldedMatchStart = foldedText.indexOf(foldedQuery);
+  let start: number | null = null;
+  for (const { 0: cluster, index } of text.matchAll(CLUSTER)) {
+    if (foldedMatchStart === -1 || matches.length === maxCount) break;
+    const foldedCluster = foldedClusters.get(cluster) ?? foldText(cluster);
+    foldedClusters.set(cluster, foldedCluster);
+    if (foldedText[foldedIndex] === ' ') foldedIndex += 1;
+    foldedIndex += foldedCluster.length;
+
+    if (foldedIndex <= foldedMatchStart) continue;
+    start ??= index;
+    if (foldedIndex < foldedMatchStart + foldedQuery.length) continue;
+    matches.push({ start, end: index + cluster.length });
+    start = null;
+    foldedMatchStart = foldedText.indexOf(foldedQuery, foldedIndex);
+  }
+  return matches;
+}
