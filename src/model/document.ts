@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PAPER_SIZES } from './settings';
+import { settingsSchema } from './settings';
 
 // Paths are relative to the app's private directory, whose location can change on iOS.
 
@@ -16,6 +16,8 @@ const pageSchema = z.object({
   rotationDegrees: z.literal([0, 90, 180, 270]),
   width: z.int().positive(),
   height: z.int().positive(),
+  /** The script that recognition was asked for. A rotation asks for it again. */
+  ocrScript: settingsSchema.shape.ocrScript,
   /** Empty when recognition failed or found nothing. */
   text: z.string(),
   /** The file that holds this page's `TextBlock[]`. */
@@ -29,7 +31,7 @@ export const documentRecordSchema = z.object({
   titleSource: z.enum(['default', 'suggested', 'typed']),
   createdAt: z.iso.datetime(),
   pages: z.array(pageSchema).min(1),
-  paperSize: z.enum(PAPER_SIZES),
+  paperSize: settingsSchema.shape.paperSize,
   /** Identifies the content of the PDF. Every rebuild assigns a new one. */
   revisionId: z.uuid(),
   /** The revision that was last transferred in a complete zip download. */
@@ -41,6 +43,8 @@ export const documentRecordSchema = z.object({
 });
 
 export type Page = z.infer<typeof pageSchema>;
+/** A page that is not yet assigned to a document. */
+export type PageContent = Omit<Page, 'documentId'>;
 export type RotationDegrees = Page['rotationDegrees'];
 export type DocumentRecord = z.infer<typeof documentRecordSchema>;
 export type OcrStatus = 'pending' | 'done' | 'failed';
@@ -77,4 +81,14 @@ export function sumPdfBytes(records: readonly Pick<DocumentRecord, 'pdfBytes'>[]
 
 export function countPages(records: readonly Pick<DocumentRecord, 'pages'>[]): number {
   return records.reduce((total, record) => total + record.pages.length, 0);
+}
+
+export function listFilePaths(record: DocumentRecord): string[] {
+  const pagePaths = record.pages.flatMap((page) => [
+    page.imagePath,
+    page.sourceImagePath,
+    page.thumbnailPath,
+    page.blocksPath,
+  ]);
+  return [record.pdfPath, ...pagePaths];
 }

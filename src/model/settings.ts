@@ -26,6 +26,21 @@ export type ScanQuality = Settings['scanQuality'];
 export type PaperSize = Settings['paperSize'];
 export type Language = (typeof LANGUAGES)[number];
 
+/** The regions for which Unicode CLDR lists US Letter as the paper size. */
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+export function createDefaultSettings(regionCode: string | null | undefined): Settings {
+  return {
+    ocrScript: 'auto',
+    port: 8080,
+    autoClearAfterTransfer: false,
+    scanQuality: 'standard',
+    paperSize: LETTER_REGIONS.includes(regionCode ?? '') ? 'letter' : 'a4',
+    appearance: 'system',
+    language: 'system',
+  };
+}
+
 /** Parses a typed port, with any surrounding spaces or full-width digits. Returns null if invalid. */
 export function parsePortInput(input: string): number | null {
   const digits = input.normalize('NFKC').trim();
