@@ -1,0 +1,99 @@
+import { Zip, type ZipInputFile } from 'fflate';
+
+import type { FileSystem } from '../../platform/fileSystem';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import { createBlockHeader, createZipInput, MAX_BLOCK_BYTES, type ZipEntry } from './zipEntry';
+
+const READ_CHUNK_BYTES = 4 * MAX_BLOCK_BYTES;
+
+interface ZipOptions {
+  entries: readonly ZipEntry[];
+  signal: AbortSignal;
+  onProgress(bytesWritten: number): void;
+}
+
+/** Rejects if the file's size is not `sourceBytes`, because its stored CRC-32 is then wrong too. */
+async function readChunks(
+  fileSystem: FileSystem,
+  { sourcePath, sourceBytes }: ZipEntry,
+  consumeChunk: (chunk: Uint8Array) => Promise<void>,
+): Promise<void> {
+  const reader = await fileSystem.openReader(sourcePath);
+  let bytesRead = 0;
+  try {
+    let chunk = await reader.read(READ_CHUNK_BYTES);
+    while (chunk.length > 0) {
+      bytesRead += chunk.length;
+      await consumeChunk(chunk);
+      chunk = await reader.read(READ_CHUNK_BYTES);
+    }
+  } finally {
+    await reader.close();
+  }
+  if (bytesRead !== sourceBytes) {
+    throw new Error(`sourcePath '${sourcePath}' must have ${sourceBytes} bytes, read ${bytesRead}`);
+  }
+}
+
+function pushBlocks(input: ZipInputFile, chunk: Uint8Array): void {
+  for (let offset = 0; offset < chunk.length; offset += MAX_BLOCK_BYTES) {
+    const block = chunk.subarray(offset, offset + MAX_BLOCK_BYTES) as Uint8Array<ArrayBuffer>;
+    input.ondata?.(null, createBlockHeader(block.length, false), false);
+    input.ondata?.(null, block, false);
+  }
+}
+
+function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
+/**
+ * Streams `entries` to `outputPath` and resolves with the size of the zip. No JavaScript reads the
+ * content: it is framed as uncompressed deflate blocks, and each entry supplies its CRC-32.
+ * Rejects when `signal` aborts. After a rejection, the caller deletes the partial file.
+ */
+export async function writeZip(
+  fileSystem: FileSystem,
+  outputPath: string,
+  { entries, signal, onProgress }: ZipOptions,
+): Promise<number> {
+  const writer = await fileSystem.openWriter(outputPath);
+  const pendingParts: Uint8Array[] = [];
+  const zip = new Zip((error, part) => {
+    if (error) throw error;
+    pendingParts.push(part);
+  });
+  let bytesWritten = 0;
+
+  async function flushParts(): Promise<void> {
+    await yieldToEventLoop();
+    if (signal.aborted) throw new Error(`signal aborted while writing '${outputPath}'`);
+    const bytes = concatBytes(pendingParts.splice(0));
+    await writer.write(bytes);
+    bytesWritten += bytes.length;
+    onProgress(bytesWritten);
+  }
+
+  try {
+    for (const entry of entries) {
+      const input = createZipInput(entry);
+      zip.add(input);
+      await readChunks(fileSystem, entry, async (chunk) => {
+        pushBlocks(input, chunk);
+        await flushParts();
+      });
+      input.ondata?.(null, createBlockHeader(0, true), true);
+    }
+    zip.end();
+    await flushParts();
+  } finally {
+    await writer.close();
+  }
+  return bytesWritten;
+}
