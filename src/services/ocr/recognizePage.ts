@@ -7,6 +7,9 @@ import { orderScripts } from './orderScripts';
 import { scoreText } from './scoreText';
 import { toTextBlocks } from './toTextBlocks';
 
+/** Several models read Latin and Han, so a later script must score clearly higher to be chosen. */
+const MIN_SCORE_GAIN = 1.25;
+
 interface RecognitionDependencies {
   textRecognizer: TextRecognizer;
   deviceInfo: Pick<DeviceInfo, 'getLocales'>;
@@ -25,8 +28,12 @@ export async function recognizePage(
     for (const candidateScript of scripts) {
       const result = await textRecognizer.recognizeText(image.imagePath, candidateScript);
       if (result.text.trim() === '') continue;
-      const { wordLetterCount, isPlausible } = scoreText(result.text);
-      if (wordLetterCount > bestScore) [bestResult, bestScore] = [result, wordLetterCount];
+      const { score, isPlausible } = scoreText(result.text);
+      if (score > bestScore * MIN_SCORE_GAIN) {
+        bestResult = result;
+        bestScore = score;
+      }
+      // A wrong model's Han letters look plausible, so only the first pass can end the search.
       if (isPlausible && candidateScript === scripts[0]) break;
     }
   } catch {

@@ -1,24 +1,27 @@
-const MIN_PLAUSIBLE_WORD_RATIO = 0.6;
+const MIN_PLAUSIBLE_WORD_RATIO = 0.7;
 
-const LETTER_RUN = /\p{Script=Latin}+|(?:(?!\p{Script=Latin})[\p{L}\p{M}])+/gu;
-const LATIN_LETTER = /\p{Script=Latin}/u;
-const REGULAR_CASE_WORD = /^(?:\p{Lu}{3,}|\p{L}\p{Ll}{2,})$/u;
-const VOWEL = /[aeiouy]|[^a-z]/i;
+/** Combining marks are removed first, so that Devanagari vowel signs do not inflate a score. */
+const MARK = /\p{M}/gu;
+const LETTER_RUN = /\p{Script=Latin}+|[^\P{L}\p{Script=Latin}]+/gu;
+/** Three or more cased letters (WORD, Word or word), or two or more letters of a caseless script. */
+const WORD = /^(?:\p{Lu}{3,}|\p{L}\p{Ll}{2,}|[\p{Lo}\p{Lm}]{2,})$/u;
+const KANA_OR_HANGUL = /[\u3041-\u30ff\uac00-\ud7a3]/g;
 
 export interface TextScore {
-  wordLetterCount: number;
+  /** The number of letters in well-formed words. It compares results for the same image. */
+  score: number;
+  /** Whether most letters are in well-formed words. Digits and punctuation do not count. */
   isPlausible: boolean;
 }
 
+/** Rates recognised text by its shape, because ML Kit reports no confidence. */
 export function scoreText(text: string): TextScore {
-  const runs = text.match(LETTER_RUN) ?? [];
-  const wordLetterCount = runs.filter(isWord).join('').length;
+  const letterRuns = text.replace(MARK, '').match(LETTER_RUN) ?? [];
+  const wordLetters = letterRuns.filter((run) => WORD.test(run)).join('');
+  // Kana and Hangul count twice: a Chinese model misreads them as an equal number of Han letters.
+  const bonus = wordLetters.match(KANA_OR_HANGUL)?.length ?? 0;
   return {
-    wordLetterCount,
-    isPlausible: wordLetterCount > runs.join('').length * MIN_PLAUSIBLE_WORD_RATIO,
+    score: wordLetters.length + bonus,
+    isPlausible: wordLetters.length > letterRuns.join('').length * MIN_PLAUSIBLE_WORD_RATIO,
   };
-}
-
-function isWord(run: string): boolean {
-  return LATIN_LETTER.test(run) ? REGULAR_CASE_WORD.test(run) && VOWEL.test(run) : run.length >= 2;
 }
