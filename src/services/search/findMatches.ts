@@ -6,8 +6,9 @@ export interface TextRange {
   end: number;
 }
 
-/** A character with what composes with it: marks, half-width voicing, Hangul vowels and finals. */
-const CLUSTER = /\S[\p{M}\uff9e\uff9f\u1160-\u11ff\u314f-\u3163]*/gu;
+/** A character and its marks, joiners, half-width voicing marks, and Hangul vowels and finals. */
+const CLUSTER =
+  /\S[\p{M}\u200c\u200d\uff9e\uff9f\u1160-\u11ff\u3133\u3135\u3136\u313a-\u313f\u314f-\u3163]*/gu;
 
 /** Returns the ranges of `text` that match `query`, in order. No range overlaps or splits a cluster. */
 export function findMatches(text: string, query: string, maxCount = Infinity): TextRange[] {

@@ -22,8 +22,8 @@ const REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_CHARACTER = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
-/** Accents, the soft hyphen and zero-width characters. Devanagari vowels and kana voicing stay. */
-const IGNORED_CHARACTER = /[\u0300-\u036f\u00ad\u200b-\u200d]/g;
+/** Accents and zero-width joiners. Devanagari vowel signs and kana voicing marks stay. */
+const IGNORED_CHARACTER = /[\u0300-\u036f\u200c\u200d]/g;
 
 /** CJK punctuation, kana and Han: scripts that break a line anywhere, and put no space there. */
 const UNSPACED_CHARACTER = '[\\u3001-\\u30ff\\u3400-\\u9fff]';
