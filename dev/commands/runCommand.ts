@@ -5,32 +5,49 @@ import path from 'node:path';
 import { MAX_PORT, MIN_PORT } from '../../src/model/limits';
 import { parsePortInput } from '../../src/model/settings';
 
+const PARENT_POLL_INTERVAL_MS = 100;
+
+const temporaryDirectories: string[] = [];
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
-/** Exits when `main` settles, because tesseract.js workers would keep the process alive. */
-export function runCommand(main: () => Promise<void>): void {
-  main().then(
-    () => process.exit(0),
-    (error) => {
-      console.error(getErrorMessage(error));
-      process.exit(1);
-    },
-  );
+/** Runs `main` until it settles or the process is told to stop, and then exits. */
+export function runCommand(main: () => Promise<void>, cleanUp?: () => Promise<void>): void {
+  process.on('exit', deleteTemporaryDirectories);
+  // The exit is explicit because tesseract.js workers would keep the process alive.
+  Promise.race([main(), waitForStopRequest()])
+    .finally(cleanUp)
+    .then(
+      () => process.exit(0),
+      (error) => {
+        console.error(getErrorMessage(error));
+        process.exit(1);
+      },
+    );
 }
 
-/** The handlers stay installed: npm forwards a signal that the process group already received. */
-export function waitForExitSignal(): Promise<void> {
+function waitForStopRequest(): Promise<void> {
   return new Promise((resolve) => {
+    // The handlers stay installed: npm forwards a signal that the process group already received.
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
+    // A signal sent to npm alone ends the script's shell, which does not pass it on.
+    const parentId = process.ppid;
+    setInterval(() => process.ppid !== parentId && resolve(), PARENT_POLL_INTERVAL_MS);
   });
 }
 
-/** The directory is deleted when the process exits. */
+function deleteTemporaryDirectories(): void {
+  for (const directory of temporaryDirectories) {
+    rmSync(directory, { recursive: true, force: true, maxRetries: 3 });
+  }
+}
+
+/** The directory is deleted when the command exits. */
 export function createTemporaryDirectory(): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'pageferry-'));
-  process.on('exit', () => rmSync(directory, { recursive: true, force: true, maxRetries: 3 }));
+  temporaryDirectories.push(directory);
   return directory;
 }
 

@@ -1,0 +1,27 @@
+import { version } from '../package.json';
+import type { Adapters } from '../src/platform/adapters';
+
+/** The capabilities that a computer lacks or does not need, in Node and in the browser. */
+export const INERT_ADAPTERS = {
+  appLifecycle: { onForegroundChange: () => () => {} },
+  clipboard: { copyText: async () => {} },
+  deviceInfo: {
+    appVersion: version,
+    modelName: 'Preview',
+    systemVersion: 'Preview',
+    supportAddress: 'support@pageferry.example',
+    getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
+  },
+  haptics: { notifySuccess() {}, notifySelection() {} },
+  keepAwake: { activate: async () => {}, deactivate: async () => {} },
+  mailComposer: { composeMail: async () => 'unavailable' },
+  photoSources: {
+    hasCameraPermission: async () => true,
+    requestCameraPermission: async () => true,
+    launchCamera: async () => ({ status: 'unavailable' }),
+    launchScanner: async () => ({ status: 'unavailable' }),
+    launchPhotoPicker: async () => ({ status: 'unavailable' }),
+    takePendingPhotoUris: async () => [],
+  },
+  systemUi: { hideSplashScreen() {}, openAppSettings() {}, applyAppearance() {} },
+} satisfies Partial<Adapters>;
