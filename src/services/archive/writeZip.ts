@@ -90,6 +90,7 @@ export async function writeZip(
       });
       input.ondata?.(null, createBlockHeader(0, true), true);
     }
+    await yieldToEventLoop();
     zip.end();
     await flushParts();
   } finally {

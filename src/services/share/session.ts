@@ -14,7 +14,7 @@ import { watchWifiAddress } from './watchWifiAddress';
 interface SessionOptions {
   /** Undefined for the whole batch. */
   documentIds: readonly string[] | undefined;
-  /** Guards the transfer server, the screen lock and the snapshot files. */
+  /** Guards the transfer server, keep-awake and the snapshot files. */
   serverMutex: Mutex;
   updateStatus: UpdateStatus;
 }
@@ -90,6 +90,7 @@ export function createSessionController(
     return null;
   }
 
+  /** Repeatable: the state machine ignores the events that do not apply to the current phase. */
   function checkDocuments(): void {
     if (!hasFoundDocuments) {
       dispatchEvent({ type: 'documentsMissing' });

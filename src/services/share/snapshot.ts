@@ -28,7 +28,7 @@ interface SnapshotRequest {
   documents: readonly DocumentRecord[];
   signal: AbortSignal;
   /** `fraction` is from 0 to 1. */
-  onProgress(fraction: number): void;
+  onProgress?(fraction: number): void;
 }
 
 async function assignFileNames(records: readonly DocumentRecord[]): Promise<SharedDocument[]> {
@@ -95,7 +95,7 @@ export async function buildSnapshot(
     const zipBytes = await writeZip(fileSystem, site.zip.path, {
       entries,
       signal: request.signal,
-      onProgress: (bytesWritten) => request.onProgress(Math.min(1, bytesWritten / expectedBytes)),
+      onProgress: (bytesWritten) => request.onProgress?.(Math.min(1, bytesWritten / expectedBytes)),
     });
     const content = { documents, createdAt, zipName: site.zip.downloadName };
     await fileSystem.writeFile(site.indexPagePath, await renderIndexPage(i18n, content));
@@ -108,17 +108,14 @@ export async function buildSnapshot(
   }
 }
 
-/** Whether a snapshot built from `documents` would have the same files under the same names. */
+/** A rename also creates a revision, so equal revisions mean equal files under equal names. */
 export function isSnapshotCurrent(
   snapshot: Snapshot,
   documents: readonly DocumentRecord[],
 ): boolean {
   return (
     snapshot.documents.length === documents.length &&
-    snapshot.documents.every(({ id, revisionId, title }, index) => {
-      const current = documents[index];
-      return current?.id === id && current.revisionId === revisionId && current.title === title;
-    })
+    snapshot.documents.every(({ revisionId }, index) => documents[index]?.revisionId === revisionId)
   );
 }
 

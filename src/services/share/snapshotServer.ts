@@ -2,10 +2,11 @@ import type { DocumentRecord } from '../../model/document';
 import { MAX_PORT } from '../../model/limits';
 import type { ServerOptions } from '../../platform/transferServer';
 import type { ShareDependencies } from './shareDependencies';
-import type { UpdateStatus } from './shareStatus';
+import type { SnapshotFailure, UpdateStatus } from './shareStatus';
 import { buildSnapshot, deleteSite, isSnapshotCurrent, type Snapshot } from './snapshot';
 import type { ShareEvent } from './stateMachine';
 import type { TransferMonitor } from './transferMonitor';
+import { waitForTimeout } from './waitForTimeout';
 
 const FALLBACK_PORT_COUNT = 10;
 /** A restart refuses connections for about a second, so a queue of scans must not chain them. */
@@ -35,20 +36,6 @@ function listPorts(firstPort: number): number[] {
   return ports.filter((port) => port <= MAX_PORT);
 }
 
-/** Resolves early if `signal` aborts. */
-async function waitForTimeout(timeoutMs: number, signal: AbortSignal): Promise<void> {
-  if (signal.aborted) return;
-  await new Promise<void>((resolve) => {
-    const timer = setTimeout(finishWaiting, timeoutMs);
-    signal.addEventListener('abort', finishWaiting);
-    function finishWaiting(): void {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', finishWaiting);
-      resolve();
-    }
-  });
-}
-
 export function createSnapshotServer(
   dependencies: ShareDependencies,
   { getDocuments, monitor, updateStatus }: SnapshotServerOptions,
@@ -56,11 +43,6 @@ export function createSnapshotServer(
   const { fileSystem, transferServer } = dependencies.adapters;
   let snapshot: Snapshot | null = null;
   let lastPort: number | undefined;
-
-  function buildCurrentSnapshot(signal: AbortSignal) {
-    const onProgress = (zipProgress: number) => updateStatus({ zipProgress });
-    return buildSnapshot(dependencies, { documents: getDocuments(), signal, onProgress });
-  }
 
   async function replaceSnapshot(nextSnapshot: Snapshot | null): Promise<void> {
     if (snapshot) await deleteSite(fileSystem, snapshot.site);
@@ -79,18 +61,24 @@ export function createSnapshotServer(
     }
   }
 
-  async function start(ip: string, signal: AbortSignal): Promise<ShareEvent> {
-    while (!signal.aborted && !(snapshot && isSnapshotCurrent(snapshot, getDocuments()))) {
-      await replaceSnapshot(null);
-      const documents = getDocuments();
-      const result = await buildCurrentSnapshot(signal);
-      if (result.kind === 'built') {
-        await replaceSnapshot(result.snapshot);
-        break;
-      }
-      // A new revision deletes the PDF that the build was about to read. That needs another build.
-      if (documents === getDocuments()) return { type: 'preparationFailed', failure: result };
+  async function prepareSnapshot(signal: AbortSignal): Promise<SnapshotFailure | null> {
+    const documents = getDocuments();
+    if (signal.aborted || (snapshot && isSnapshotCurrent(snapshot, documents))) return null;
+    // Deleting first needs space for one zip only.
+    await replaceSnapshot(null);
+    const onProgress = (zipProgress: number) => updateStatus({ zipProgress });
+    const result = await buildSnapshot(dependencies, { documents, signal, onProgress });
+    if (result.kind === 'built') {
+      await replaceSnapshot(result.snapshot);
+      return null;
     }
+    // A change to the batch may have deleted a PDF that the build was about to read.
+    return documents === getDocuments() ? result : prepareSnapshot(signal);
+  }
+
+  async function start(ip: string, signal: AbortSignal): Promise<ShareEvent> {
+    const failure = await prepareSnapshot(signal);
+    if (failure) return { type: 'preparationFailed', failure };
 
     const { port: configuredPort } = dependencies.settingsStore.getState().settings;
     for (const port of new Set([lastPort ?? configuredPort, ...listPorts(configuredPort)])) {
@@ -111,7 +99,7 @@ export function createSnapshotServer(
     if (isBlocked() || !snapshot || isSnapshotCurrent(snapshot, getDocuments())) return null;
 
     // The outdated snapshot is served during the build, so a download may start meanwhile.
-    const result = await buildCurrentSnapshot(signal);
+    const result = await buildSnapshot(dependencies, { documents: getDocuments(), signal });
     if (result.kind !== 'built') return isBlocked() ? null : { type: 'refreshFailed' };
     if (isBlocked()) {
       await deleteSite(fileSystem, result.snapshot.site);

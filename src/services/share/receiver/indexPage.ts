@@ -18,9 +18,8 @@ interface IndexContent {
   zipName: string;
 }
 
-/** `<bdi>` keeps a right-to-left name from reordering the text around it. */
 function renderText(name: string, detail: string): string {
-  return `<span class="text"><span class="name"><bdi>${escapeHtml(name)}</bdi></span>
+  return `<span class="text"><span class="name">${escapeHtml(name)}</span>
 <span class="detail">${escapeHtml(detail)}</span></span>`;
 }
 
@@ -48,7 +47,7 @@ export async function renderIndexPage(
   }
   const fileCount = t('common.pdfCount', { count: documents.length });
 
-  // The tips precede the list, where they would otherwise be 200 rows from the button they explain.
+  // The tips precede the list, so that a long list does not separate them from the button.
   return renderLayout(i18n, {
     title: t('receiver.title', { date: formats.formatLongDate(createdAt) }),
     summary: `${fileCount} · ${formats.formatFileSize(sumPdfBytes(documents))}`,
@@ -62,7 +61,7 @@ ${renderText(zipName, t('receiver.zipHint'))}
 <p>${renderIcon('phone')}${renderText(t('receiver.keepOpenTitle'), t('receiver.keepOpenBody'))}</p>
 <p>${renderIcon('shield')}${renderText(t('receiver.browserWarningTitle'), t('receiver.browserWarningBody'))}</p>
 </div>
-<h2 class="label">${escapeHtml(t('receiver.filesHeading'))}</h2>
+<h2 class="label">${escapeHtml(t('receiver.filesHeading', { count: documents.length }))}</h2>
 <ul class="files" role="list">
 ${rows.join('\n')}
 </ul>`,

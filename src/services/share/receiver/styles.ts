@@ -80,7 +80,7 @@ main.column { padding-bottom: 48px; }
 .missing .tile { width: 88px; height: 88px; margin-bottom: 12px; border-radius: 50%; }
 .missing .tile .icon { width: 40px; height: 40px; }
 .missing h2 { font-size: 1.25rem; font-weight: 600; }
-.missing p { max-width: 22rem; margin-bottom: 16px; color: var(--secondaryText); }
+.missing p { max-width: 22rem; margin-bottom: 16px; color: var(--secondaryText); text-wrap: balance; }
 
 @media (max-width: 40rem) {
   header { padding: 20px 0 76px; }
@@ -94,6 +94,7 @@ main.column { padding-bottom: 48px; }
 }
 @media (max-width: 22rem) {
   .zip { text-align: center; }
-  .zip .tile { display: none; }
+  .zip .tile, .files .tile { display: none; }
+  .files a { padding: 12px 16px; }
 }
 `;
