@@ -1,10 +1,11 @@
 const MIN_PLAUSIBLE_WORD_RATIO = 0.7;
 
-/** Combining marks are removed first, so that Devanagari vowel signs do not inflate a score. */
-const MARK = /\p{M}/gu;
-const LETTER_RUN = /\p{Script=Latin}+|[^\P{L}\p{Script=Latin}]+/gu;
-/** Three or more cased letters (WORD, Word or word), or two or more letters of a caseless script. */
-const WORD = /^(?:\p{Lu}{3,}|\p{L}\p{Ll}{2,}|[\p{Lo}\p{Lm}]{2,})$/u;
+/** Consecutive cased letters, or consecutive letters and marks of caseless scripts. */
+const LETTER_RUN = /[\p{Lu}\p{Ll}]+|[\p{Lo}\p{Lm}\p{M}]+/gu;
+/** Three or more cased letters (WORD, Word or word), or two or more caseless ones. */
+const WORD = /^(?:\p{Lu}{3,}|\p{L}\p{Ll}{2,}|[\p{Lo}\p{Lm}\p{M}]{2,})$/u;
+/** Misread text is full of short runs, so only the commonest ones in Latin prose are words. */
+const SHORT_WORD = /^(?:a[lnst]|be|by|d[aeiou]|e[lnst]|i[lmnst]|l[ae]|o[fnr]|se|to|un|we|zu)$/;
 const KANA_OR_HANGUL = /[\u3041-\u30ff\uac00-\ud7a3]/g;
 
 export interface TextScore {
@@ -16,8 +17,8 @@ export interface TextScore {
 
 /** Rates recognised text by its shape, because ML Kit reports no confidence. */
 export function scoreText(text: string): TextScore {
-  const letterRuns = text.replace(MARK, '').match(LETTER_RUN) ?? [];
-  const wordLetters = letterRuns.filter((run) => WORD.test(run)).join('');
+  const letterRuns = text.match(LETTER_RUN) ?? [];
+  const wordLetters = letterRuns.filter((run) => WORD.test(run) || SHORT_WORD.test(run)).join('');
   // Kana and Hangul count twice: a Chinese model misreads them as an equal number of Han letters.
   const bonus = wordLetters.match(KANA_OR_HANGUL)?.length ?? 0;
   return {

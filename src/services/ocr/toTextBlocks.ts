@@ -5,7 +5,7 @@ import type {
   RecognizedLine,
 } from '../../platform/textRecognizer';
 
-/** Converts ML Kit's result. Coordinates are rounded, because iOS's floats enlarge the stored JSON. */
+/** Converts ML Kit's result. It rounds coordinates, because iOS's floats enlarge the JSON file. */
 export function toTextBlocks(result: RecognitionResult, imageSize: Size): TextBlock[] {
   const imageFrame = { x: 0, y: 0, width: imageSize.width, height: imageSize.height };
   return result.blocks.map((block) => {
