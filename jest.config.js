@@ -5,13 +5,20 @@ const ESM_PACKAGES = [
   'uuid',
 ].join('|');
 
-const sharedOptions = { roots: ['<rootDir>/src', '<rootDir>/test'] };
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  // Jest's resolver misreads the './*/*' pattern in chrono-node's exports.
+  moduleNameMapper: {
+    '^chrono-node/(\\w+)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1',
+  },
+};
 
 /** Services, stores, the real server and Chromium: everything that renders no component. */
 const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
   testEnvironment: 'node',
+  globalSetup: '<rootDir>/test/contract/globalSetup.ts',
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/src/platform/native/'],
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}))`],

@@ -45,6 +45,7 @@ export const lightPalette = {
 };
 
 export type Palette = typeof lightPalette;
+export type ColorName = keyof Palette;
 
 export const darkPalette: Palette = {
   ...lightPalette,

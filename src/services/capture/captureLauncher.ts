@@ -117,7 +117,9 @@ export function createCaptureLauncher(
     resumeCapture: ({ jobs, captureTarget = NEW_DOCUMENT }) =>
       runWithPickerOpen(async () => {
         await queue.resumeJobs(jobs);
-        await enqueuePhotos(await photoSources.takePendingPhotoUris(), captureTarget);
+        const pendingUris = await photoSources.takePendingPhotoUris();
+        const newUris = pendingUris.filter((uri) => !jobs.some((job) => job.sourceUri === uri));
+        await enqueuePhotos(newUris, captureTarget);
       }),
   };
 }

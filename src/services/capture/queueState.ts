@@ -87,3 +87,9 @@ export function failJobs(
     failures: { ...failures, ...Object.fromEntries(failedJobs.map(({ id }) => [id, failure])) },
   };
 }
+
+/** The number of runnable jobs behind the one in progress. */
+export function countWaitingJobs(state: QueueState): number {
+  const currentSequenceNumber = state.progress?.job.sequenceNumber ?? 0;
+  return listRunnableJobs(state).filter((job) => job.sequenceNumber > currentSequenceNumber).length;
+}

@@ -1,1 +1,49 @@
-export const document = {};
+export const document = {
+  renameLabel: 'Rename {{title}}',
+  deleteDocument: 'Delete document',
+  pageLabel: 'Page {{position, number}} of {{total, number}}',
+  text: {
+    title: 'Text',
+    titleWithPage: 'Text · page {{position, number}} of {{total, number}}',
+    copy: 'Copy text',
+    copyAll: 'Copy the document’s text',
+    copied: 'Text copied',
+    expand: 'Show more text',
+    collapse: 'Show the page',
+    failed: 'This page is saved, but cannot be searched. Retry, or try Rotate or Language.',
+    stillEmpty: 'No text was found this time.',
+  },
+  addPage: 'Add page',
+  addingPage: 'Adding a page…',
+  rotate: 'Rotate',
+  more: 'More',
+  language: {
+    action: 'Language',
+    title: 'Recognise text again',
+    message: 'If the text looks wrong, choose the script that the document is printed in.',
+  },
+  reorder: {
+    action: 'Reorder',
+    title: 'Reorder pages',
+    hint: 'Tap a page, then move it with the arrows.',
+    first: 'Move to the start',
+    earlier: 'Move earlier',
+    later: 'Move later',
+    last: 'Move to the end',
+  },
+  retake: 'Retake this page',
+  split: {
+    action: 'Split from this page',
+    hint: 'This page and those after it become a new document',
+    done: 'The pages are now a new document in Batch.',
+  },
+  deletePage: {
+    action: 'Delete this page',
+    title: 'Delete page {{position, number}}?',
+    message: 'This removes the page from the document for good.',
+  },
+  notFound: {
+    title: 'Document not found',
+    message: 'It has been deleted, or merged into another document.',
+  },
+};

@@ -1,1 +1,45 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: { scanning: 'Scanning', sharing: 'Sharing', app: 'App' },
+  appliesToNewScans: 'Applies to new scans.',
+  ocrScript: {
+    title: 'Text language',
+    auto: { label: 'Automatic', hint: 'Starts from your phone’s languages' },
+    latin: { label: 'Latin', hint: 'English, Deutsch, Español, Polski…' },
+    chinese: { label: 'Chinese', hint: '中文' },
+    japanese: { label: 'Japanese', hint: '日本語' },
+    korean: { label: 'Korean', hint: '한국어' },
+    devanagari: { label: 'Devanagari', hint: 'हिन्दी, मराठी, नेपाली' },
+  },
+  scanQuality: {
+    title: 'Scan quality',
+    compact: { label: 'Compact', hint: 'The smallest files, good for email' },
+    standard: { label: 'Standard', hint: 'Sharp text, about 200 dpi on A4' },
+    high: { label: 'High', hint: 'For small print and pictures' },
+  },
+  paperSize: {
+    title: 'Paper size',
+    a4: { label: 'A4', hint: '210 × 297 mm' },
+    letter: { label: 'Letter', hint: '8.5 × 11 in' },
+  },
+  port: {
+    title: 'Port',
+    message: 'The number at the end of the address. If it is busy, the next free one is used.',
+    label: 'Port number',
+    invalid: 'Enter a number from {{minPort}} to {{maxPort}}.',
+  },
+  autoClear: {
+    title: 'Clear after download',
+    offHint: 'When off, the app asks each time',
+    onHint: 'After a countdown that you can cancel',
+  },
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  language: { title: 'App language', system: 'System' },
+  report: {
+    title: 'Report a problem',
+    subject: 'PageFerry problem report',
+    body: 'What happened?\n\n\n\nApp version: {{appVersion}}\nDevice: {{modelName}}, {{systemVersion}}',
+    noMailTitle: 'No mail app found',
+    noMailMessage: 'Write to us from any device at this address.',
+  },
+};
