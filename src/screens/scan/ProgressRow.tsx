@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Thumbnail } from '../../components/documents/Thumbnail';
+import { ProgressBar } from '../../components/ProgressBar';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCaptureStore } from '../../hooks/useStores';
+import { countWaitingJobs } from '../../services/capture/queueState';
+import { createCardStyle, createStylesHook } from '../../theme/styles';
+
+/** How much of one photo's share of the bar each stage fills. */
+const STAGE_FRACTIONS = { recognizing: 0.35, creatingPdf: 0.85 };
+
+export function ProgressRow(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const progress = useCaptureStore((state) => state.progress);
+  const waitingCount = useCaptureStore(countWaitingJobs);
+  const label = progress && t(`scan.stage.${progress.stage}`);
+  useAnnouncement(label);
+  if (!progress || !label) return null;
+
+  const { stage, position, thumbnailPath } = progress;
+  const total = position + waitingCount;
+  return (
+    <View style={styles.row}>
+      <Thumbnail path={thumbnailPath} width={40} />
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <AppText variant="titleSmall" style={styles.stage}>
+            {label}
+          </AppText>
+          {total > 1 && (
+            <AppText variant="bodySmall" color="secondaryText">
+              {t('common.position', { position, total })}
+            </AppText>
+          )}
+        </View>
+        <ProgressBar label={label} progress={(position - 1 + STAGE_FRACTIONS[stage]) / total} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  row: {
+    ...createCardStyle(palette),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+  },
+  body: { flex: 1, gap: 8 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  stage: { flexGrow: 1, flexShrink: 1 },
+}));

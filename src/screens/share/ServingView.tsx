@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { ScrollingContent } from '../../components/Screen';
+import { ActivityLog } from './ActivityLog';
+import { AddressCard } from './AddressCard';
+import { ConnectionHelp } from './ConnectionHelp';
+
+interface Props {
+  /** The IP address and port. */
+  host: string;
+  onStop: () => void;
+}
+
+export function ServingView({ host, onStop }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScrollingContent hasBottomBar>
+        <AddressCard host={host} />
+        <Notice
+          icon="phone-portrait-outline"
+          tone="primary"
+          title={t('share.keepOpen.title')}
+          message={t('share.keepOpen.message')}
+        />
+        <ConnectionHelp />
+        <ActivityLog />
+      </ScrollingContent>
+      <BottomBar>
+        <Button
+          variant="secondary"
+          icon="stop-circle-outline"
+          label={t('share.stop')}
+          onPress={onStop}
+          style={styles.stopButton}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stopButton: { flex: 1, marginHorizontal: 12, marginVertical: 4 },
+});
