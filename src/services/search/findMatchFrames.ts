@@ -1,7 +1,7 @@
 import type { Frame, LineLayout, TextBlock } from '../../model/textBlock';
 import { findMatches, type TextRange } from './findMatches';
 
-/** Returns the frames of the words that match `query`. A word without one uses its line or block. */
+/** Returns the frames of the words that match `query`. The fallback is the line or block. */
 export function findMatchFrames(blocks: readonly TextBlock[], query: string): Frame[] {
   const words: LocatedWord[] = [];
   let pageText = '';

@@ -10,7 +10,7 @@ export interface TextRange {
 const CLUSTER =
   /\S[\p{M}\u200c\u200d\uff9e\uff9f\u1160-\u11ff\u3133\u3135\u3136\u313a-\u313f\u314f-\u3163]*/gu;
 
-/** Returns the ranges of `text` that match `query`, in order. No range overlaps or splits a cluster. */
+/** Returns the ranges of `text` that match `query`, in order. None splits a cluster. */
 export function findMatches(text: string, query: string, maxCount = Infinity): TextRange[] {
   const foldedQuery = foldText(query);
   if (foldedQuery === '') return [];

@@ -2,7 +2,7 @@ import type { Page, ScanDocument } from '../../model/document';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { foldText } from './foldText';
 
-/** A document's folded title, or a page's folded text. Records are immutable, so none goes stale. */
+/** Each document's folded title and each page's folded text. Both records are immutable. */
 const foldedTexts = new WeakMap<ScanDocument | Page, string>();
 
 /** Keeps the order of `documents`. An empty `query` matches every document. */
