@@ -20,7 +20,8 @@ interface ConfigOptions {
   logPath: string;
   /** Contains `404.html`. */
   errorPageDirectory: string;
-  resolveAbsolutePath(path: string): string;
+  /** Absolute. Every other path is relative to it. */
+  rootPath: string;
 }
 
 /** `\"` is the only escape sequence in a lighttpd string; every other character is literal. */
@@ -45,7 +46,7 @@ function formatTable(table: Record<string, string>): string {
  * only an alias inside an exact URL condition maps a request to a file.
  */
 export function buildExtraConfig(options: ConfigOptions): string {
-  const { host, resources, logPath, errorPageDirectory, resolveAbsolutePath } = options;
+  const { host, resources, logPath, errorPageDirectory, rootPath } = options;
   if (resources.size > MAX_RESOURCE_COUNT) {
     throw new RangeError(
       `resources must have at most ${MAX_RESOURCE_COUNT} entries, received ${resources.size}`,
@@ -54,7 +55,7 @@ export function buildExtraConfig(options: ConfigOptions): string {
 
   const formatResource = ([urlPath, resource]: [string, Resource]) => `
     $HTTP["url"] == ${quoteString(urlPath)} {
-      alias.url = ${formatTable({ [urlPath]: resolveAbsolutePath(resource.filePath) })}
+      alias.url = ${formatTable({ [urlPath]: `${rootPath}/${resource.filePath}` })}
       mimetype.assign = ${formatTable({ '': resource.contentType })}
       setenv.add-response-header = ${formatTable(resource.headers)}
     }`;
@@ -62,7 +63,7 @@ export function buildExtraConfig(options: ConfigOptions): string {
   return `
 server.modules += ("mod_rewrite", "mod_alias", "mod_setenv")
 server.tag = ""
-server.errorlog = ${quoteString(resolveAbsolutePath(logPath))}
+server.errorlog = ${quoteString(`${rootPath}/${logPath}`)}
 server.max-write-idle = ${WRITE_TIMEOUT_SECONDS}
 # The patch logs only HTTP/1.x responses. Stopping would wait 8 s for a download by default.
 server.feature-flags = ("server.h2proto" => "disable", "server.graceful-shutdown-timeout" => 1)
@@ -75,7 +76,7 @@ url.rewrite-once = ${formatTable({ [CANONICAL_TARGET_PATTERN]: '', '^': NOT_FOUN
 
 # The error handler restarts the request, which drops the headers of a deleted file's route.
 server.error-handler = ${quoteString(NOT_FOUND_PATH)}
-server.errorfile-prefix = ${quoteString(`${resolveAbsolutePath(errorPageDirectory)}/`)}
+server.errorfile-prefix = ${quoteString(`${rootPath}/${errorPageDirectory}/`)}
 mimetype.assign = ${formatTable({ '': HTML_CONTENT_TYPE })}
 
 # The == operator would also accept the host without its port.

@@ -52,7 +52,7 @@ export function createLighttpdServer(
         resources,
         logPath,
         errorPageDirectory: workDirectory,
-        resolveAbsolutePath: (path) => fileSystem.resolveAbsolutePath(path),
+        rootPath: fileSystem.resolveAbsolutePath('.'),
       }),
     };
 

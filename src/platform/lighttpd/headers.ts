@@ -24,12 +24,14 @@ function toAsciiFileName(fileName: string): string {
     .replace(/[^ -~]|["%;\\]/gu, '_');
 }
 
+function encodeByte(byte: number): string {
+  return `%${byte.toString(16).toUpperCase().padStart(2, '0')}`;
+}
+
 /** RFC 8187. `encodeURIComponent` throws on a lone surrogate and leaves `'()*` unencoded. */
 function encodeExtendedValue(value: string): string {
-  const wellFormedValue = value.replace(/[\ud800-\udfff]/gu, '\ufffd');
-  return encodeURIComponent(wellFormedValue).replace(
-    /['()*]/g,
-    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  return value.replace(/[^\w.~-]+/g, (text) =>
+    Array.from(new TextEncoder().encode(text), encodeByte).join(''),
   );
 }
 
