@@ -7,7 +7,7 @@ import { startTestApp } from '../support/testApp';
 export const PHONE_IP = '192.168.1.23';
 export const OTHER_CLIENT = { clientIp: '192.168.1.41' };
 
-export interface ShareTestOptions {
+interface ShareTestOptions {
   documentCount?: number;
   settings?: Partial<Settings>;
 }

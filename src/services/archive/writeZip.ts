@@ -1,4 +1,5 @@
 import { Zip, type ZipInputFile } from 'fflate';
+import { mergeUint8Arrays } from 'pdf-lib';
 
 import type { FileSystem } from '../../platform/fileSystem';
 import { yieldToEventLoop } from '../yieldToEventLoop';
@@ -43,16 +44,6 @@ function pushBlocks(input: ZipInputFile, chunk: Uint8Array): void {
   }
 }
 
-function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
-
 /**
  * Streams `entries` to `outputPath` and resolves with the size of the zip. No JavaScript reads the
  * content: it is framed as uncompressed deflate blocks, and each entry supplies its CRC-32.
@@ -74,7 +65,7 @@ export async function writeZip(
   async function flushParts(): Promise<void> {
     await yieldToEventLoop();
     if (signal.aborted) throw new Error(`signal aborted while writing '${outputPath}'`);
-    const bytes = concatBytes(pendingParts.splice(0));
+    const bytes = mergeUint8Arrays(pendingParts.splice(0));
     await writer.write(bytes);
     bytesWritten += bytes.length;
     onProgress(bytesWritten);

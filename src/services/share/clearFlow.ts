@@ -1,8 +1,7 @@
 import type { DocumentRevision } from '../../model/document';
+import { AUTO_CLEAR_COUNTDOWN_SECONDS } from '../../model/limits';
 import type { ShareDependencies } from './shareDependencies';
 import type { ClearPrompt, UpdateStatus } from './shareStatus';
-
-const COUNTDOWN_SECONDS = 30;
 
 interface CompletedTransfer {
   clientIp: string;
@@ -66,9 +65,10 @@ export function createClearFlow(
     const documentCount = revisions.filter(({ revisionId }) => currentIds.has(revisionId)).length;
     if (isClearing || documentCount === 0) return;
 
+    const remainingSeconds = AUTO_CLEAR_COUNTDOWN_SECONDS;
     const prompt: ClearPrompt =
       isServing && settingsStore.getState().settings.autoClearAfterTransfer
-        ? { kind: 'countdown', clientIp, documentCount, remainingSeconds: COUNTDOWN_SECONDS }
+        ? { kind: 'countdown', clientIp, documentCount, remainingSeconds }
         : { kind: 'confirm', clientIp, documentCount };
     setOffer({ prompt, revisions });
   }
