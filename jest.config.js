@@ -32,6 +32,7 @@ function createPhoneProject(platform) {
   ).transformIgnorePatterns;
   return {
     ...sharedOptions,
+    displayName: platform,
     preset,
     testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',

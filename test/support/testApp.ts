@@ -1,3 +1,4 @@
+import type { CaptureTarget } from '../../src/model/captureJob';
 import { createAppStores } from '../../src/store/appStores';
 import { createFakeAdapters, type FakeAdapters } from '../fakes/fakeAdapters';
 import type { PhotoContent } from '../fakes/fakePhotoSources';
@@ -10,6 +11,15 @@ export async function startTestApp(adapters: FakeAdapters = createFakeAdapters()
   const getDocuments = () => stores.batchStore.getState().documents;
   const waitUntilIdle = () => stores.captureStore.getState().waitUntilIdle();
 
+  /** Scans one document with a page for each of `photos`, and returns it. */
+  async function scanDocument(...photos: PhotoContent[]) {
+    const uris = photos.map(adapters.photoSources.createTemporaryFile);
+    const target = { kind: 'appendPage', documentId: adapters.createId() } as const;
+    await stores.captureStore.getState().enqueuePhotos(uris, target);
+    await waitUntilIdle();
+    return getDocuments()[getDocuments().length - 1];
+  }
+
   return {
     ...stores,
     adapters,
@@ -18,13 +28,20 @@ export async function startTestApp(adapters: FakeAdapters = createFakeAdapters()
     /** The text of each page of each document. */
     getPageTexts: () => getDocuments().map(({ pages }) => pages.map((page) => page.text)),
 
-    /** Scans one document with a page for each of `photos`, and returns it. */
-    async scanDocument(...photos: PhotoContent[]) {
-      const uris = photos.map(adapters.photoSources.createTemporaryFile);
-      const target = { kind: 'appendPage', documentId: adapters.createId() } as const;
-      await stores.captureStore.getState().enqueuePhotos(uris, target);
-      await waitUntilIdle();
-      return getDocuments()[getDocuments().length - 1];
+    /** Takes a photo with the camera. Resolves when it is queued, before it is processed. */
+    capturePhoto(photo: PhotoContent, target?: CaptureTarget) {
+      adapters.photoSources.supplyPhotos(photo);
+      return stores.captureStore.getState().capturePhotos('camera', target);
+    },
+
+    scanDocument,
+
+    /** Adds a document whose one page is repeated in memory only, to reach a limit quickly. */
+    async simulateLongDocument(pageCount: number) {
+      const document = await scanDocument('Repeated page');
+      const longDocument = { ...document, pages: Array(pageCount).fill(document.pages[0]) };
+      stores.batchStore.setState({ documents: [...getDocuments().slice(0, -1), longDocument] });
+      return longDocument;
     },
   };
 }
