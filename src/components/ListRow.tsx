@@ -35,7 +35,8 @@ export function ListRow({
   const secondLine = hint ?? (isValueBelowTitle ? value : undefined);
   return (
     <Touchable
-      aria-label={value ? `${title}, ${value}` : title}
+      aria-label={title}
+      aria-valuetext={value}
       accessibilityHint={hint}
       onPress={() => onPress()}
       style={styles.row}

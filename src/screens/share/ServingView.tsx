@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { ScrollingContent } from '../../components/Screen';
 import { ActivityLog } from './ActivityLog';
 import { AddressCard } from './AddressCard';
+import { AutoClearCountdown } from './AutoClearCountdown';
 import { ConnectionHelp } from './ConnectionHelp';
 
 interface Props {
@@ -32,18 +33,20 @@ export function ServingView({ host, onStop }: Props): ReactNode {
         <ActivityLog />
       </ScrollingContent>
       <BottomBar>
-        <Button
-          variant="secondary"
-          icon="stop-circle-outline"
-          label={t('share.stop')}
-          onPress={onStop}
-          style={styles.stopButton}
-        />
+        <View style={styles.controls}>
+          <AutoClearCountdown />
+          <Button
+            variant="secondary"
+            icon="stop-circle-outline"
+            label={t('share.stop')}
+            onPress={onStop}
+          />
+        </View>
       </BottomBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stopButton: { flex: 1, marginHorizontal: 12, marginVertical: 4 },
+  controls: { flex: 1, gap: 8, marginHorizontal: 12, marginVertical: 4 },
 });
