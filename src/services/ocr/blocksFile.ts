@@ -8,9 +8,18 @@ import type { FileSystem } from '../../platform/fileSystem';
 
 const FORMAT_VERSION = 1;
 
-const pixel = z.number();
-const frameSchema = z.tuple([pixel, pixel, pixel, pixel]);
-const cornerPointsSchema = z.tuple([pixel, pixel, pixel, pixel, pixel, pixel, pixel, pixel]);
+type FrameValues = [x: number, y: number, width: number, height: number];
+type CornerValues = [number, number, number, number, number, number, number, number];
+
+/** Checks the whole tuple in one step, which is twice as fast as `z.tuple` without a JIT. */
+function createNumberTupleSchema<Tuple extends number[]>(length: Tuple['length']) {
+  return z.custom<Tuple>(
+    (value) => Array.isArray(value) && value.length === length && value.every(Number.isFinite),
+  );
+}
+
+const frameSchema = createNumberTupleSchema<FrameValues>(4);
+const cornerPointsSchema = createNumberTupleSchema<CornerValues>(8);
 const layoutSchema = z.tuple([z.string(), frameSchema.nullable(), cornerPointsSchema.nullable()]);
 const lineSchema = z.object({ layout: layoutSchema, words: z.array(layoutSchema) });
 const blockSchema = z.object({ text: z.string(), frame: frameSchema, lines: z.array(lineSchema) });
@@ -20,7 +29,7 @@ function encodeFrame({ x, y, width, height }: Frame): number[] {
   return [x, y, width, height].map(Math.round);
 }
 
-function decodeFrame([x, y, width, height]: z.infer<typeof frameSchema>): Frame {
+function decodeFrame([x, y, width, height]: FrameValues): Frame {
   return { x, y, width, height };
 }
 
@@ -28,7 +37,7 @@ function encodeCornerPoints(cornerPoints: CornerPoints): number[] {
   return cornerPoints.flatMap(({ x, y }) => [x, y]).map(Math.round);
 }
 
-function decodeCornerPoints(values: z.infer<typeof cornerPointsSchema>): CornerPoints {
+function decodeCornerPoints(values: CornerValues): CornerPoints {
   return [
     { x: values[0], y: values[1] },
     { x: values[2], y: values[3] },

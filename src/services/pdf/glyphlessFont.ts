@@ -3,54 +3,39 @@ import { decodeFromBase64, type PDFContext, type PDFRef, PDFString } from 'pdf-l
 import { ASCENT, DESCENT, GLYPH_BOUNDS, UNITS_PER_EM } from './fontMetrics';
 import { GLYPHLESS_FONT_BASE64 } from './glyphlessFont.generated';
 import { registerTextStream } from './pdfFileWriter';
+import { formatToUnicodeCmap } from './toUnicodeCmap';
 
 const FONT_NAME = 'PageFerryGlyphless';
 const SYMBOLIC_FLAG = 4;
-const MAX_ENTRIES_PER_CMAP_SECTION = 100;
 
 /** CID 0 is .notdef. */
 const SPACE_CID = 1;
 
 /** A space is scaled with the word before it, and must not reach far into the next word. */
-const SPACE_WIDTH = UNITS_PER_EM / 4;
+const SPACE_WIDTH_EM = 0.25;
+
+/** A code point with any zero-width joiner after it: pdf.js drops a joiner that has its own CID. */
+const CHARACTER = /.[\u200c\u200d]?/gsu;
+
+/** Bytes that end or alter a literal string, and bytes that UTF-8 would expand. */
+const ESCAPED_BYTE = /[()\\\r\x80-\xff]/g;
 
 export interface GlyphlessFont {
   ref: PDFRef;
-  /** Returns the hexadecimal CIDs of `text`. A code point gets its CID on first use. */
-  encodeText(text: string): string;
+  /** `codes` is the content of a literal string. A character gets its CID on first use. */
+  encodeText(text: string): { codes: string; widthEm: number };
   /** Adds the font's objects to the context. Call it after the last `encodeText`. */
   embedFont(): void;
 }
 
-function formatHex16(value: number): string {
-  return value.toString(16).padStart(4, '0');
-}
-
-function formatUtf16(character: string): string {
-  return character
-    .split('')
-    .map((codeUnit) => formatHex16(codeUnit.charCodeAt(0)))
-    .join('');
-}
-
-function formatToUnicodeCmap(cidsByCharacter: Map<string, string>): string {
-  const entries = [...cidsByCharacter].map(
-    ([character, cid]) => `<${cid}><${formatUtf16(character)}>`,
+function encodeCid(cid: number): string {
+  return String.fromCharCode(cid >> 8, cid & 0xff).replace(
+    ESCAPED_BYTE,
+    (byte) => `\\${byte.charCodeAt(0).toString(8).padStart(3, '0')}`,
   );
-  const sections: string[] = [];
-  while (entries.length > 0) {
-    const section = entries.splice(0, MAX_ENTRIES_PER_CMAP_SECTION);
-    sections.push(`${section.length} beginbfchar\n${section.join('\n')}\nendbfchar`);
-  }
-  return [
-    '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
-    '/CIDSystemInfo << /Registry (Adobe) /Ordering (UCS) /Supplement 0 >> def',
-    '/CMapName /Adobe-Identity-UCS def /CMapType 2 def',
-    '1 begincodespacerange <0000> <ffff> endcodespacerange',
-    ...sections,
-    'endcmap CMapName currentdict /CMap defineresource pop end end',
-  ].join('\n');
 }
+
+export const SPACE_CODE = encodeCid(SPACE_CID);
 
 function registerCidFont(context: PDFContext, characterCount: number): PDFRef {
   const fontFile = decodeFromBase64(GLYPHLESS_FONT_BASE64);
@@ -77,7 +62,7 @@ function registerCidFont(context: PDFContext, characterCount: number): PDFRef {
     },
     FontDescriptor: context.register(descriptor),
     DW: UNITS_PER_EM,
-    W: [SPACE_CID, [SPACE_WIDTH]],
+    W: [SPACE_CID, [SPACE_WIDTH_EM * UNITS_PER_EM]],
     // 16-bit glyph indexes: 0 for .notdef, then 1 for every character.
     CIDToGIDMap: registerTextStream(context, '\x00\x00' + '\x00\x01'.repeat(characterCount)),
   });
@@ -87,29 +72,37 @@ function registerCidFont(context: PDFContext, characterCount: number): PDFRef {
 /** One font for every script: viewers read the text from its ToUnicode map and draw nothing. */
 export function createGlyphlessFont(context: PDFContext): GlyphlessFont {
   const ref = context.nextRef();
-  const cidsByCharacter = new Map([[' ', formatHex16(SPACE_CID)]]);
+  const codesByCharacter = new Map([[' ', SPACE_CODE]]);
 
-  function assignCid(character: string): string {
-    const cid = formatHex16(SPACE_CID + cidsByCharacter.size);
-    cidsByCharacter.set(character, cid);
-    return cid;
+  function encodeCharacter(character: string): string {
+    let code = codesByCharacter.get(character);
+    if (code === undefined) {
+      code = encodeCid(SPACE_CID + codesByCharacter.size);
+      codesByCharacter.set(character, code);
+    }
+    return code;
   }
 
   return {
     ref,
     encodeText(text) {
-      let cids = '';
-      for (const character of text) cids += cidsByCharacter.get(character) ?? assignCid(character);
-      return cids;
+      let codes = '';
+      let widthEm = 0;
+      for (const character of text.match(CHARACTER) ?? []) {
+        codes += encodeCharacter(character);
+        widthEm += character === ' ' ? SPACE_WIDTH_EM : 1;
+      }
+      return { codes, widthEm };
     },
     embedFont() {
+      const characters = [...codesByCharacter.keys()];
       const font = context.obj({
         Type: 'Font',
         Subtype: 'Type0',
         BaseFont: FONT_NAME,
         Encoding: 'Identity-H',
-        DescendantFonts: [registerCidFont(context, cidsByCharacter.size)],
-        ToUnicode: registerTextStream(context, formatToUnicodeCmap(cidsByCharacter)),
+        DescendantFonts: [registerCidFont(context, characters.length)],
+        ToUnicode: registerTextStream(context, formatToUnicodeCmap(SPACE_CID, characters)),
       });
       context.assign(ref, font);
     },

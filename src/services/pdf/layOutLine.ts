@@ -1,90 +1,61 @@
-import { ASCENT, DESCENT, UNITS_PER_EM } from './fontMetrics';
-import type { MeasuredLine, WordBox } from './measureLine';
+import { clamp } from './clamp';
+import { levelRuns } from './levelRuns';
+import { type MeasuredLine, RIGHT_ANGLE, type TextRun } from './measureLine';
+import { mergeRuns, splitSingleRun } from './regroupRuns';
 
 /** Engines drop a narrower space, and read a wider one as the gap between two columns. */
 const MIN_SPACE_EM = 0.2;
 const MAX_SPACE_EM = 0.6;
 
-/** How far the text's centre may lie from a word's centre, as a share of the word's height. */
-const MAX_CENTER_OFFSET = 0.4;
+/** Poppler discards a repeated letter as an overprint if the glyphs are much narrower. */
+const MIN_ADVANCE_EM = 0.15;
+const MIN_MEAN_ADVANCE_EM = 0.3;
 
-const CENTER_TO_BASELINE_EM = (ASCENT + DESCENT) / 2 / UNITS_PER_EM;
+/** Poppler keeps words on one line while their baselines differ by less than half an em. */
+const BAND_HEIGHT_EM = 0.4;
 
-/** Text and its position in the line's axes, in pixels. */
-export interface TextRun extends Pick<WordBox, 'text' | 'hasSpaceAfter' | 'left' | 'right'> {
-  baselineY: number;
-}
-
-export interface TextLine {
-  angle: number;
+export interface TextLine extends MeasuredLine {
   fontSize: number;
-  runs: TextRun[];
 }
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
-function chooseFontSize(words: WordBox[]): number {
-  const heights = words.map((word) => word.height).sort((first, second) => second - first);
-  return Math.max(1, Math.round(heights[Math.floor(heights.length / 4)] ?? 0));
+/** The upper quartile of the word heights, because a word without ascenders has a low box. */
+function chooseFontSize(runs: TextRun[]): number {
+  const heights = runs.map((run) => run.height).sort((first, second) => second - first);
+  const height = heights[Math.floor(heights.length / 4)] ?? 0;
+  const totalWidth = runs.reduce((total, run) => total + run.right - run.left, 0);
+  const meanAdvance = totalWidth / runs.reduce((total, run) => total + run.text.length, 0);
+  return Math.max(1, Math.round(Math.min(height, meanAdvance / MIN_MEAN_ADVANCE_EM)));
 }
 
 /** Engines infer spaces from distances, so each gap is resized to agree with the line's text. */
-function adjustGaps({ words, thickness }: MeasuredLine, fontSize: number): WordBox[] {
-  const adjustedWords = words.map((word) => ({ ...word }));
-  adjustedWords.forEach((word, index) => {
-    const nextWord = adjustedWords[index + 1];
-    if (!nextWord) return;
-    const gap = nextWord.left - word.right;
-    if (gap > thickness) return;
-    const targetGap = word.hasSpaceAfter
-      ? clamp(gap, MIN_SPACE_EM * fontSize, MAX_SPACE_EM * fontSize)
-      : 0;
-    word.right = Math.max(word.right + (gap - targetGap) / 2, word.left + 1);
-    nextWord.left = word.right + targetGap;
-    nextWord.right = Math.max(nextWord.right, nextWord.left + 1);
-  });
-  return adjustedWords;
-}
-
-interface Segment {
-  words: WordBox[];
-  minCenterY: number;
-  maxCenterY: number;
-}
-
-/** Splits the words into the fewest segments that can each share one level baseline. */
-function splitIntoSegments(words: WordBox[]): Segment[] {
-  const segments: Segment[] = [];
-  for (const word of words) {
-    const minCenterY = word.centerY - MAX_CENTER_OFFSET * word.height;
-    const maxCenterY = word.centerY + MAX_CENTER_OFFSET * word.height;
-    const segment = segments.at(-1);
-    if (segment && minCenterY <= segment.maxCenterY && maxCenterY >= segment.minCenterY) {
-      segment.words.push(word);
-      segment.minCenterY = Math.max(segment.minCenterY, minCenterY);
-      segment.maxCenterY = Math.min(segment.maxCenterY, maxCenterY);
-    } else if (segment && !segment.words.at(-1)?.hasSpaceAfter) {
-      segment.words.push(word);
+function adjustGaps({ runs, thickness }: MeasuredLine, fontSize: number): TextRun[] {
+  const getMinRight = ({ left, text }: TextRun) => left + text.length * MIN_ADVANCE_EM * fontSize;
+  const adjustedRuns = runs.map((run) => ({ ...run }));
+  adjustedRuns.forEach((run, index) => {
+    const nextRun = adjustedRuns[index + 1];
+    if (nextRun && nextRun.left - run.right <= thickness) {
+      const gap = Math.max(0, nextRun.left - run.right);
+      const spaceWidth = clamp(gap, MIN_SPACE_EM * fontSize, MAX_SPACE_EM * fontSize);
+      const targetGap = run.hasSpaceAfter ? spaceWidth : 0;
+      run.right = Math.max(nextRun.left - (gap + targetGap) / 2, getMinRight(run));
+      nextRun.left = run.right + targetGap;
     } else {
-      segments.push({ words: [word], minCenterY, maxCenterY });
+      run.right = Math.max(run.right, getMinRight(run));
     }
-  }
-  return segments;
+  });
+  return adjustedRuns;
 }
 
+function arrangeRuns(runs: TextRun[], angle: number, fontSize: number): TextRun[] {
+  if (angle === 0) return levelRuns(runs, Math.floor(BAND_HEIGHT_EM * fontSize));
+  const levelledRuns = levelRuns(runs, 0);
+  if (Math.abs(angle) === RIGHT_ANGLE) return splitSingleRun(mergeRuns(levelledRuns, 0));
+  // Upside down or oblique: one run for the whole line, spaces included.
+  return mergeRuns(levelledRuns, fontSize);
+}
+
+/** Positions the runs so that every engine reads them as one line. `line` needs at least one run. */
 export function layOutLine(line: MeasuredLine): TextLine {
-  const fontSize = chooseFontSize(line.words);
-  const runs = splitIntoSegments(adjustGaps(line, fontSize)).flatMap((segment) => {
-    const centerY = (segment.minCenterY + segment.maxCenterY) / 2;
-    return segment.words.map(({ text, hasSpaceAfter, left, right }) => ({
-      text,
-      hasSpaceAfter,
-      left: Math.round(left),
-      right: Math.round(right),
-      baselineY: Math.round(centerY + CENTER_TO_BASELINE_EM * fontSize),
-    }));
-  });
-  return { angle: line.angle, fontSize, runs };
+  const fontSize = chooseFontSize(line.runs);
+  return { ...line, fontSize, runs: arrangeRuns(adjustGaps(line, fontSize), line.angle, fontSize) };
 }

@@ -3,6 +3,7 @@ import { zlibSync } from 'fflate';
 import {
   PDFContext,
   PDFCrossRefSection,
+  type PDFObject,
   PDFRawStream,
   type PDFRef,
   PDFTrailer,
@@ -18,12 +19,17 @@ const CHUNK_BYTES = 128 * 1024;
 
 export type PdfFileSummary = Pick<DocumentRecord, 'pdfBytes' | 'pdfCrc32'>;
 
+interface TrailerRefs {
+  Root: PDFRef;
+  Info: PDFRef;
+}
+
 export interface PdfFileWriter {
   context: PDFContext;
   /** Writes the objects of `context` and removes them from it, which releases their memory. */
   flushObjects(): Promise<void>;
   /** Writes the remaining objects, the cross-reference table and the trailer. */
-  finishFile(trailer: { Root: PDFRef; Info: PDFRef }): Promise<PdfFileSummary>;
+  finishFile(trailerRefs: TrailerRefs): Promise<PdfFileSummary>;
 }
 
 const textEncoder = new TextEncoder();
@@ -34,58 +40,79 @@ export function registerTextStream(context: PDFContext, text: string): PDFRef {
   return context.register(context.stream(bytes, { Filter: 'FlateDecode' }));
 }
 
+function serializeObject(object: PDFObject): (Uint8Array | string)[] {
+  if (!(object instanceof PDFRawStream)) return [object.toString()];
+  object.updateDict();
+  return [`${object.dict}\nstream\n`, object.contents, '\nendstream'];
+}
+
+function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
 /**
  * Streams pdf-lib objects to `file`. pdf-lib's own `save` holds every image in memory twice and
  * copies each one byte by byte.
  */
-export async function startPdfFile(file: FileWriter): Promise<PdfFileWriter> {
+export function createPdfFileWriter(file: FileWriter): PdfFileWriter {
   const context = PDFContext.create();
   const entries: { ref: PDFRef; offset: number }[] = [];
+  const pendingParts: Uint8Array[] = [];
   let byteCount = 0;
   let crc32 = 0;
 
-  async function writeBytes(bytes: Uint8Array): Promise<void> {
-    await file.write(bytes);
+  function appendPart(content: Uint8Array | string): void {
+    const bytes = typeof content === 'string' ? textEncoder.encode(content) : content;
+    pendingParts.push(bytes);
     byteCount += bytes.length;
-    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-      await yieldToEventLoop();
-      crc32 = updateCrc32(bytes.subarray(offset, offset + CHUNK_BYTES), crc32);
-    }
   }
 
-  function writeText(text: string): Promise<void> {
-    return writeBytes(textEncoder.encode(text));
-  }
-
-  async function flushObjects(): Promise<void> {
+  function appendObjects(): void {
     for (const [ref, object] of context.enumerateIndirectObjects()) {
       entries.push({ ref, offset: byteCount });
-      if (object instanceof PDFRawStream) {
-        object.updateDict();
-        await writeText(`${ref.objectNumber} 0 obj\n${object.dict}\nstream\n`);
-        await writeBytes(object.contents);
-        await writeText('\nendstream\nendobj\n');
-      } else {
-        await writeText(`${ref.objectNumber} 0 obj\n${object}\nendobj\n`);
-      }
+      appendPart(`${ref.objectNumber} 0 obj\n`);
+      serializeObject(object).forEach(appendPart);
+      appendPart('\nendobj\n');
       context.delete(ref);
     }
   }
 
-  await writeText(`${context.header}\n`);
+  function appendTrailer(trailerRefs: TrailerRefs): void {
+    const crossReferences = PDFCrossRefSection.create();
+    entries.sort((first, second) => first.ref.objectNumber - second.ref.objectNumber);
+    entries.forEach(({ ref, offset }) => crossReferences.addEntry(ref, offset));
+    const trailerDict = context.obj({ ...trailerRefs, Size: context.largestObjectNumber + 1 });
+    const fileEnd = PDFTrailer.forLastCrossRefSectionOffset(byteCount);
+    appendPart(`${crossReferences}${PDFTrailerDict.of(trailerDict)}\n${fileEnd}\n`);
+  }
+
+  async function writePendingParts(): Promise<void> {
+    const bytes = concatenateBytes(pendingParts.splice(0));
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+      await yieldToEventLoop();
+      const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
+      crc32 = updateCrc32(chunk, crc32);
+      await file.write(chunk);
+    }
+  }
+
+  appendPart(`${context.header}\n`);
   return {
     context,
-    flushObjects,
-    async finishFile(trailer) {
-      await flushObjects();
-      const crossReferences = PDFCrossRefSection.create();
-      entries.sort((first, second) => first.ref.objectNumber - second.ref.objectNumber);
-      entries.forEach(({ ref, offset }) => crossReferences.addEntry(ref, offset));
-      const trailerDict = PDFTrailerDict.of(
-        context.obj({ ...trailer, Size: context.largestObjectNumber + 1 }),
-      );
-      const fileEnd = PDFTrailer.forLastCrossRefSectionOffset(byteCount);
-      await writeText(`${crossReferences}${trailerDict}\n${fileEnd}\n`);
+    async flushObjects() {
+      appendObjects();
+      await writePendingParts();
+    },
+    async finishFile(trailerRefs) {
+      appendObjects();
+      appendTrailer(trailerRefs);
+      await writePendingParts();
       return { pdfBytes: byteCount, pdfCrc32: crc32 >>> 0 };
     },
   };

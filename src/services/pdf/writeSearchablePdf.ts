@@ -1,20 +1,37 @@
 import { JpegEmbedder, type PDFContext, PDFHexString, type PDFRef, PDFString } from 'pdf-lib';
 
 import type { DocumentRecord, Page } from '../../model/document';
+import type { TextBlock } from '../../model/textBlock';
 import type { FileSystem } from '../../platform/fileSystem';
 import { readBlocks } from '../ocr/blocksFile';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { fitToPaper } from './fitToPaper';
 import { FONT_RESOURCE, formatPageContent, IMAGE_RESOURCE } from './formatPageContent';
 import { createGlyphlessFont } from './glyphlessFont';
+import { layOutPage } from './layOutPage';
 import {
+  createPdfFileWriter,
   type PdfFileSummary,
   type PdfFileWriter,
   registerTextStream,
-  startPdfFile,
 } from './pdfFileWriter';
 
+interface PdfPageSource extends Pick<Page, 'imagePath' | 'blocksPath' | 'width' | 'height'> {
+  /** Keeps the page searchable if its blocks file is missing or corrupt. */
+  text?: string;
+}
+
 export interface PdfSource extends Pick<DocumentRecord, 'title' | 'createdAt' | 'paperSize'> {
-  pages: readonly Pick<Page, 'imagePath' | 'blocksPath' | 'width' | 'height'>[];
+  pages: readonly PdfPageSource[];
+}
+
+async function readPageBlocks(fileSystem: FileSystem, page: PdfPageSource): Promise<TextBlock[]> {
+  const { blocksPath, text, width, height } = page;
+  const blocks = await readBlocks(fileSystem, blocksPath);
+  if (blocks.length > 0 || !text) return blocks;
+  const lines = text.split('\n');
+  const lineLayouts = lines.map((line) => ({ text: line, words: [] }));
+  return [{ text, frame: { x: 0, y: 0, width, height }, lines, lineLayouts }];
 }
 
 function registerInfo(context: PDFContext, { title, createdAt }: PdfSource): PDFRef {
@@ -46,8 +63,9 @@ async function writeDocument(
 
   for (const page of source.pages) {
     const pageSize = fitToPaper(page, source.paperSize);
-    const blocks = await readBlocks(fileSystem, page.blocksPath);
-    const content = await formatPageContent(blocks, page, pageSize, font);
+    const blocks = await readPageBlocks(fileSystem, page);
+    const content = formatPageContent(layOutPage(blocks), page, pageSize, font);
+    await yieldToEventLoop();
     const image = await JpegEmbedder.for(await fileSystem.readBytes(page.imagePath));
     const pageDict = context.obj({
       Type: 'Page',
@@ -83,7 +101,7 @@ export async function writeSearchablePdf(
 ): Promise<PdfFileSummary> {
   const file = await fileSystem.openWriter(outputPath);
   try {
-    return await writeDocument(fileSystem, await startPdfFile(file), source);
+    return await writeDocument(fileSystem, createPdfFileWriter(file), source);
   } finally {
     await file.close();
   }
