@@ -5,6 +5,7 @@ import { bindMethods } from './browser/companionClient';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
 import { emulateFontScale } from './browser/emulateFontScale';
 import { PhotoDialog } from './browser/PhotoDialog';
+import { SplashScreen } from './browser/SplashScreen';
 
 async function startPreview(): Promise<void> {
   const session = await bindMethods('getSession').getSession();
@@ -14,6 +15,7 @@ async function startPreview(): Promise<void> {
     <>
       <Root adapters={adapters} />
       <PhotoDialog />
+      <SplashScreen />
     </>
   ));
 }

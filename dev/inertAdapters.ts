@@ -1,4 +1,4 @@
-import { version } from '../package.json';
+import appConfig from '../app.json';
 import type { Adapters } from '../src/platform/adapters';
 
 /** The capabilities that a computer lacks or does not need, in Node and in the browser. */
@@ -6,10 +6,10 @@ export const INERT_ADAPTERS = {
   appLifecycle: { onForegroundChange: () => () => {} },
   clipboard: { copyText: async () => {} },
   deviceInfo: {
-    appVersion: version,
+    appVersion: appConfig.expo.version,
     modelName: 'Preview',
     systemVersion: 'Preview',
-    supportAddress: 'support@pageferry.example',
+    supportAddress: appConfig.expo.extra.supportAddress,
     getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
   },
   haptics: { notifySuccess() {}, notifySelection() {} },

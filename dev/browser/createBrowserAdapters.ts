@@ -6,6 +6,7 @@ import { RENDER_ERROR_MESSAGE, type Session } from '../companion/protocol';
 import { INERT_ADAPTERS } from '../inertAdapters';
 import { bindMethods, COMPANION_ORIGIN, onCompanionEvent } from './companionClient';
 import { DIALOG_PHOTO_SOURCES } from './dialogPhotoSources';
+import { hideSplashScreen } from './SplashScreen';
 
 function createRemoteFileSystem({ rootPath, hasRenderError }: Session): FileSystem {
   const remote = bindMethods(
@@ -100,6 +101,7 @@ export function createBrowserAdapters(session: Session): Adapters {
         ),
     systemUi: {
       ...INERT_ADAPTERS.systemUi,
+      hideSplashScreen,
       applyAppearance(appearance, backgroundColor) {
         const colorScheme = appearance === 'system' ? 'light dark' : appearance;
         Object.assign(document.documentElement.style, { colorScheme, backgroundColor });
