@@ -5,7 +5,7 @@ type JpegEncoding = Required<Pick<JpegRequest, 'quality' | 'sizeLimit'>>;
 
 const A4_AREA_SQUARE_INCHES = 8.27 * 11.69;
 
-/** A safeguard for extreme aspect ratios, below the 8,192-pixel texture limit of older phones. */
+/** Bounds the longer side of an image with an extreme aspect ratio. */
 const MAX_PAGE_SIDE_LENGTH = 8000;
 
 /** Limits the pixel count rather than the longer side, so that a long receipt stays legible. */
