@@ -10,7 +10,7 @@ const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'assets/licences.generated.json
  * `npm run check:bundles` fails if this list hides a package that is in a bundle.
  */
 const UNSHIPPED_PACKAGE_PATTERNS = [
-  /^(@types|@radix-ui)\//,
+  /^@types\/|^@radix-ui\/react-tabs$/,
   /^@babel\/(?!runtime$)|^babel-/,
   /^@expo\/(cli|config|config-plugins|env|fingerprint|image-utils|schema-utils)$/,
   /^@expo\/(expo-modules-macros-plugin|local-build-cache-provider|metro|metro-config)$/,
