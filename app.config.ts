@@ -3,32 +3,34 @@ import 'tsx/cjs';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-import { permissions as en } from './src/i18n/locales/en/permissions';
+import type { CatalogueWithoutSingular } from './src/i18n/catalogue';
+import { CATALOGUES } from './src/i18n/locales';
 
-/** The languages to declare to the system, by BCP 47 tag. Simplified Chinese is 'zh-Hans'. */
-const PERMISSION_PROMPTS: Record<string, typeof en> = { en };
-
-function toInfoPlistStrings(prompts: typeof en): Record<string, string> {
+function toInfoPlistStrings({ permissions }: CatalogueWithoutSingular): Record<string, string> {
   return {
-    NSCameraUsageDescription: prompts.camera,
-    NSLocalNetworkUsageDescription: prompts.localNetwork,
+    NSCameraUsageDescription: permissions.camera,
+    NSLocalNetworkUsageDescription: permissions.localNetwork,
   };
 }
 
-/** Adds the catalogue's languages and permission prompts to `config`, which is app.json. */
+/** Adds the catalogues' languages and permission prompts to `config`, which is app.json. */
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const locales = Object.fromEntries(
+    Object.entries(CATALOGUES).map(([language, catalogue]) => [
+      language === 'zh' ? 'zh-Hans' : language,
+      { ios: toInfoPlistStrings(catalogue) },
+    ]),
+  );
   return {
     ...config,
-    ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...toInfoPlistStrings(en) } },
-    locales: Object.fromEntries(
-      Object.entries(PERMISSION_PROMPTS).map(([languageTag, prompts]) => [
-        languageTag,
-        { ios: toInfoPlistStrings(prompts) },
-      ]),
-    ),
+    ios: {
+      ...config.ios,
+      infoPlist: { ...config.ios?.infoPlist, ...toInfoPlistStrings(CATALOGUES.en) },
+    },
+    locales,
     plugins: [
       ...(config.plugins ?? []),
-      ['expo-localization', { supportedLocales: Object.keys(PERMISSION_PROMPTS) }],
+      ['expo-localization', { supportedLocales: Object.keys(locales) }],
     ],
   };
 }

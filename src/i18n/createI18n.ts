@@ -1,10 +1,14 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
 import { createInstance, type i18n } from 'i18next';
 
-import { en } from './locales/en';
+import type { Catalogue } from './catalogue';
+import { CATALOGUES } from './locales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Catalogue };
   }
 }
 
@@ -14,7 +18,9 @@ export function createI18n(locale: string): i18n {
   void instance.init({
     lng: locale,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: Object.fromEntries(
+      Object.entries(CATALOGUES).map(([language, translation]) => [language, { translation }]),
+    ),
     initAsync: false,
     // React Native renders strings as text, and the receiver page escapes what it inserts.
     interpolation: { escapeValue: false },

@@ -15,12 +15,14 @@ export function createFormats(locale: string): Formats {
   const timeFormat = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
   const shortDateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'medium' });
   const longDateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'long' });
+  // French counts in octets.
+  const [kilo, mega, giga] = locale.startsWith('fr') ? ['ko', 'Mo', 'Go'] : ['KB', 'MB', 'GB'];
 
   function formatFileSize(bytes: number): string {
     const kilobytes = Math.ceil(bytes / 1e3);
-    if (kilobytes < 1000) return `${sizeFormat.format(kilobytes)} KB`;
-    if (bytes < 999.95e6) return `${sizeFormat.format(bytes / 1e6)} MB`;
-    return `${sizeFormat.format(bytes / 1e9)} GB`;
+    if (kilobytes < 1000) return `${sizeFormat.format(kilobytes)} ${kilo}`;
+    if (bytes < 999.95e6) return `${sizeFormat.format(bytes / 1e6)} ${mega}`;
+    return `${sizeFormat.format(bytes / 1e9)} ${giga}`;
   }
 
   return {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import { permissions as prompts } from '../../src/i18n/locales/en/permissions';
+import { en } from '../../src/i18n/locales/en';
 import {
   prebuildProjectCopy,
   resolveAndroidAutolinking,
@@ -122,8 +122,8 @@ describe('iOS', () => {
   });
 
   it.each([
-    ['NSCameraUsageDescription', prompts.camera],
-    ['NSLocalNetworkUsageDescription', prompts.localNetwork],
+    ['NSCameraUsageDescription', en.permissions.camera],
+    ['NSLocalNetworkUsageDescription', en.permissions.localNetwork],
   ])('takes %s from the catalogue', (key, expectedText) => {
     expect(readCompactPlist(INFO_PLIST_PATH)).toContain(
       `<key>${key}</key><string>${expectedText}</string>`,
@@ -135,7 +135,9 @@ describe('iOS', () => {
       /CFBundleLocalizations<\/key><array>(.+?)<\/array>/,
     )!;
 
-    for (const [, languageTag] of localizations.matchAll(/<string>(.+?)</g)) {
+    const languageTags = [...localizations.matchAll(/<string>(.+?)</g)].map(([, tag]) => tag);
+    expect(languageTags).toEqual(['en', 'de', 'es', 'fr', 'zh-Hans', 'ja', 'ko', 'hi']);
+    for (const languageTag of languageTags) {
       expect(readOutput(`ios/PageFerry/Supporting/${languageTag}.lproj/InfoPlist.strings`)).toMatch(
         /^NSCameraUsageDescription = "[^"]+";\nNSLocalNetworkUsageDescription = "[^"]+";$/,
       );

@@ -1,0 +1,392 @@
+import type { CatalogueWithoutSingular } from '../catalogue';
+
+export const ko: CatalogueWithoutSingular = {
+  common: {
+    appName: 'PageFerry',
+    back: '뒤로',
+    backToScan: '스캔으로 돌아가기',
+    cancel: '취소',
+    clear: '지우기',
+    close: '닫기',
+    delete: '삭제',
+    rename: '이름 변경',
+    retry: '재시도',
+    save: '저장',
+    share: '공유',
+    tryAgain: '다시 시도',
+    saveFailed: '변경 사항을 저장하지 못했습니다. 저장 공간을 확보한 뒤 다시 시도하세요.',
+    documentCount_other: '문서 {{count, number}}개',
+    pageCount_other: '{{count, number}}페이지',
+    pdfCount_other: 'PDF {{count, number}}개',
+    position: '{{position, number}} / {{total, number}}',
+    today: '오늘 {{time}}',
+    yesterday: '어제 {{time}}',
+    dateAndTime: '{{date}} {{time}}',
+    storageUnreadable: {
+      title: '스캔을 열 수 없습니다',
+      message: '삭제된 것은 없습니다. 다시 시도하고, 계속되면 휴대폰을 재시작하세요.',
+    },
+    unexpectedError: {
+      title: '문제가 발생했습니다',
+      message: '스캔은 안전합니다. 다시 시작하면 이어서 할 수 있습니다.',
+      restart: '다시 시작',
+    },
+    unknownRoute: {
+      title: '여기에는 아무것도 없습니다',
+      message: '이 링크에 해당하는 PageFerry 화면이 없습니다.',
+    },
+  },
+  scan: {
+    tagline: '스캔은 휴대폰에만 보관',
+    badge: {
+      unit_other: '개의 문서',
+      empty: '아직 공유할 문서가 없습니다',
+      totalSize: '총 {{size}}',
+      label_other: '문서 {{count, number}}개 공유',
+    },
+    firstLaunch: {
+      title: '문서를 촬영하세요',
+      message: '검색 가능한 PDF가 되어 같은 Wi-Fi의 어느 브라우저에서나 받을 수 있습니다.',
+    },
+    takePhoto: '사진 촬영',
+    scanStack: '연속 스캔',
+    import: '가져오기',
+    latest: '최근',
+    seeAll: '모두 보기',
+    addPageTo: '{{title}}에 페이지 추가',
+    pdfSaved: 'PDF 저장됨',
+    stage: { recognizing: '텍스트 인식 중…', creatingPdf: 'PDF 만드는 중…' },
+    savedWithoutText: {
+      title: '텍스트 없이 저장됨',
+      message:
+        '{{title}}에 검색할 수 없는 페이지가 있습니다. 열어서 재시도, 회전 또는 재촬영하세요.',
+      open: '열기',
+    },
+    failure: {
+      title_other: '사진 {{count, number}}장을 PDF로 저장하지 못했습니다',
+      unreadableImage: '파일이 비어 있거나 손상되었거나 이미지가 아닙니다.',
+      saveFailed: '저장 공간이 부족할 수 있습니다. 공간을 확보한 뒤 재시도하세요.',
+      batchFull: '문서함이 가득 찼습니다. 문서를 공유하고 지운 뒤 재시도하세요.',
+      interrupted: '처리가 끝나기 전에 앱이 여러 번 종료되었습니다.',
+      discard: '버리기',
+      discardTitle_other: '사진 {{count, number}}장을 버릴까요?',
+      discardMessage: '종이를 다시 스캔해야 합니다.',
+    },
+    grouping: {
+      title: '페이지를 어떻게 저장할까요?',
+      onePdf: '하나의 PDF',
+      onePdfHint: '계약서, 편지, 보고서에 적합',
+      pdfPerPage: '페이지마다 PDF',
+      pdfPerPageHint: '영수증, 청구서, 낱장에 적합',
+    },
+    blocker: {
+      cameraDenied: {
+        title: '카메라 권한이 꺼져 있습니다',
+        message: '문서를 촬영하려면 카메라가 필요합니다. 시스템 설정에서 PageFerry에 허용하세요.',
+      },
+      cameraUnavailable: {
+        title: '카메라를 열 수 없습니다',
+        message: '다른 앱이 사용 중이거나 카메라 앱이 없습니다. 대신 사진을 가져올 수 있습니다.',
+      },
+      scannerUnavailable: {
+        title: '연속 스캔을 쓸 수 없습니다',
+        message: '이 기기에서 시작하지 못했습니다. 카메라로 한 장씩 촬영할 수 있습니다.',
+      },
+      photoPickerUnavailable: {
+        title: '사진을 열 수 없습니다',
+        message: '온라인에 저장된 사진은 먼저 내려받으세요. 카메라를 사용할 수도 있습니다.',
+      },
+      storageAlmostFull: {
+        title: '저장 공간이 거의 찼습니다',
+        message:
+          '스캔하려면 {{size}} 이상의 여유 공간이 필요합니다. 문서나 다른 파일을 삭제한 뒤 다시 시도하세요.',
+      },
+      batchFull: {
+        title: '문서함이 가득 찼습니다',
+        message:
+          '최대 {{maxBatchPages, number}}페이지까지 보관합니다. 공유하고 비운 뒤 계속하세요.',
+      },
+      documentFull: {
+        title: '이 문서가 가득 찼습니다',
+        message:
+          '문서 하나는 최대 {{maxDocumentPages, number}}페이지입니다. 새 문서에서 계속하세요.',
+      },
+      openSettings: '설정 열기',
+      openBatch: '문서함 열기',
+      newDocument: '새 문서',
+    },
+  },
+  batch: {
+    title: '문서함',
+    matchCount_other: '{{count, number}}개 중 {{matchCount, number}}개',
+    search: '제목과 텍스트 검색',
+    clearSearch: '검색어 지우기',
+    status: {
+      pending: '텍스트 인식 중…',
+      done: '검색 가능',
+      failed: '텍스트 없음',
+      partial: '일부 검색 가능',
+      sent: '전송됨',
+    },
+    rowActions: '{{title}} 작업',
+    empty: {
+      title: '아직 스캔이 없습니다',
+      message: '촬영한 문서가 여기에 표시되며 검색하고 공유할 수 있습니다.',
+    },
+    noMatches: {
+      title: '검색 결과 없음',
+      message: '제목과 인식된 텍스트에 “{{query}}” 항목이 없습니다.',
+      showAll: '모든 문서 보기',
+    },
+    clear: { action: '문서함 비우기', title: '문서함을 비울까요?' },
+    delete: {
+      title: '“{{title}}” 문서를 삭제할까요?',
+      selectionTitle: '선택한 문서를 삭제할까요?',
+      message_other: '문서 {{count, number}}개가 휴대폰에서 영구 삭제됩니다.',
+      unsent_other: '{{count, number}}개는 아직 전송되지 않았습니다',
+    },
+    rename: {
+      title: '문서 이름 변경',
+      label: '제목',
+      suggestions: '추천',
+      empty: '제목을 입력하세요.',
+      tooLong: '{{maxLength}}자 이하로 입력하세요.',
+    },
+    selection: {
+      start: '선택',
+      finish: '완료',
+      selectAll: '모두 선택',
+      selectNone: '선택 해제',
+      title_other: '{{count, number}}개 선택됨',
+      hint: '문서를 눌러 선택하세요',
+    },
+    merge: {
+      action: '합치기',
+      title: '하나의 PDF로 합칠까요?',
+      message: '{{pageCount, number}}페이지 모두 스캔한 순서대로 “{{title}}”에 들어갑니다.',
+      tooManyPages:
+        '문서 하나는 최대 {{maxPages, number}}페이지인데 {{pageCount, number}}페이지를 선택했습니다. 선택을 줄이세요.',
+    },
+    names: {
+      action: '이름 추천',
+      reading: '제목과 날짜를 읽는 중…',
+      applying: '이름 변경 중…',
+      summary:
+        '{{total, number}}개 중 {{foundCount, number}}개에서 찾았습니다. 직접 입력한 제목은 그대로 둡니다.',
+      apply_other: '이름 {{count, number}}개 적용',
+      none: {
+        title: '추천할 이름이 없습니다',
+        message: '이미 이름이 있거나 뚜렷한 제목이 없는 문서입니다.',
+      },
+    },
+  },
+  document: {
+    renameLabel: '{{title}} 이름 변경',
+    deleteDocument: '문서 삭제',
+    pageLabel: '{{position, number}} / {{total, number}}페이지',
+    text: {
+      title: '텍스트',
+      titleWithPage: '텍스트 · {{position, number}} / {{total, number}}페이지',
+      copy: '텍스트 복사',
+      copyAll: '문서 전체 텍스트 복사',
+      copied: '텍스트를 복사했습니다',
+      expand: '텍스트 더 보기',
+      collapse: '페이지 보기',
+      failed: '저장되었지만 검색할 수 없습니다. 재시도하거나 회전 또는 언어를 사용해 보세요.',
+      stillEmpty: '이번에는 텍스트를 찾지 못했습니다.',
+    },
+    addPage: '페이지 추가',
+    addingPage: '페이지 추가 중…',
+    rotate: '회전',
+    more: '더보기',
+    language: {
+      action: '언어',
+      title: '텍스트 다시 인식',
+      message: '텍스트가 잘못되었다면 문서에 쓰인 문자를 선택하세요.',
+    },
+    reorder: {
+      action: '순서',
+      title: '페이지 순서 변경',
+      hint: '페이지를 누른 뒤 화살표로 옮기세요.',
+      first: '맨 앞으로',
+      earlier: '앞으로 이동',
+      later: '뒤로 이동',
+      last: '맨 뒤로',
+    },
+    retake: '이 페이지 다시 촬영',
+    split: {
+      action: '이 페이지부터 나누기',
+      hint: '이 페이지부터 새 문서가 됩니다',
+      done: '문서함에 새 문서로 저장했습니다.',
+    },
+    deletePage: {
+      action: '이 페이지 삭제',
+      title: '{{position, number}}페이지를 삭제할까요?',
+      message: '이 페이지가 문서에서 영구 삭제됩니다.',
+    },
+    notFound: {
+      title: '문서를 찾을 수 없습니다',
+      message: '삭제되었거나 다른 문서에 합쳐졌습니다.',
+    },
+  },
+  share: {
+    title: '공유',
+    live: '공유 중',
+    stop: '중지',
+    address: {
+      hint: '브라우저에 이 주소를 입력하세요',
+      copy: '주소 복사',
+      copied: '주소를 복사했습니다',
+      qrCode: '주소의 QR 코드',
+    },
+    keepOpen: {
+      title: '이 화면을 열어 두세요',
+      message: '지금 이 Wi-Fi의 누구나 받을 수 있습니다.',
+    },
+    help: {
+      title: '페이지가 열리지 않나요?',
+      sameNetwork: '두 기기를 같은 Wi-Fi에 연결하세요.',
+      guestNetwork: '게스트 및 공용 Wi-Fi는 기기 간 연결을 막는 경우가 많습니다.',
+      vpn: '두 기기 모두 VPN을 끄세요.',
+      scheme: 'http:// 부터 주소 전체를 입력하세요.',
+    },
+    activity: {
+      title: '활동',
+      waiting: '브라우저를 기다리는 중…',
+      pageOpened: '{{clientIp}}에서 페이지 열림',
+      started: '다운로드 {{percent}}%',
+      complete: '다운로드 완료',
+      aborted: '다운로드 중단됨',
+      sizeProgress: '{{sent}} / {{total}}',
+    },
+    complete: {
+      title: '전송이 완료되었습니다.',
+      confirm: '이 문서들을 휴대폰에서 지울까요?',
+      downloadedBy_other: '{{clientIp}}에서 문서 {{count, number}}개 받음',
+      countdown_other: '{{count, number}}초 후 이 문서들을 휴대폰에서 지웁니다.',
+      failed: '문서를 지우지 못해 휴대폰에 그대로 있습니다.',
+      keep: '보관',
+    },
+    checkingNetwork: {
+      title: 'Wi-Fi 확인 중…',
+      message: '문서는 내 네트워크 안에서만 전송됩니다.',
+    },
+    preparing: { title: 'ZIP 준비 중…', message: '준비되는 대로 주소가 표시됩니다.' },
+    paused: { title: '공유 일시 중지됨', message: '앱으로 돌아오면 같은 주소에서 이어집니다.' },
+    noWifi: {
+      title: '공유하려면 Wi-Fi에 연결하세요',
+      message: '휴대폰과 다른 기기가 같은 네트워크에 있어야 합니다.',
+    },
+    empty: { title: '공유할 문서가 없습니다', message: '먼저 문서를 촬영하세요.' },
+    noPort: {
+      title: '포트를 열 수 없습니다',
+      message:
+        '이 포트와 다음 포트들을 다른 앱이 사용 중입니다. 다시 시도하거나 설정에서 바꾸세요.',
+      changePort: '포트 변경',
+    },
+    noSpace: {
+      title: 'ZIP을 만들 공간이 부족합니다',
+      message:
+        'ZIP에 {{required}}가 필요합니다. {{missing}}를 더 확보하거나 조금씩 나누어 공유하세요.',
+    },
+    tooLarge: {
+      title: 'ZIP 하나에 담을 수 없습니다',
+      message: 'ZIP은 최대 4 GB입니다. 문서를 나누어 공유하세요.',
+    },
+    zipFailed: {
+      title: 'ZIP을 만들지 못했습니다',
+      message: '삭제된 것은 없습니다. 다시 시도하거나 조금씩 나누어 공유하세요.',
+    },
+    serverCrashed: {
+      title: '공유가 예기치 않게 멈췄습니다',
+      message: '문서는 휴대폰에 그대로 있습니다.',
+    },
+    chooseDocuments: '문서 선택',
+  },
+  settings: {
+    title: '설정',
+    sections: { scanning: '스캔', sharing: '공유', app: '앱' },
+    appliesToNewScans: '새 스캔부터 적용됩니다.',
+    ocrScript: {
+      title: '인식 언어',
+      auto: { label: '자동', hint: '휴대폰 언어부터 시도합니다' },
+      latin: { label: '로마자', hint: '영어, 독일어, 스페인어, 폴란드어…' },
+      chinese: { label: '중국어', hint: '中文' },
+      japanese: { label: '일본어', hint: '日本語' },
+      korean: { label: '한국어', hint: '한글' },
+      devanagari: { label: '데바나가리', hint: '힌디어, 마라티어, 네팔어' },
+    },
+    scanQuality: {
+      title: '스캔 품질',
+      compact: { label: '저용량', hint: '가장 작은 파일, 이메일에 적합' },
+      standard: { label: '표준', hint: '선명한 글자, A4 기준 약 200 dpi' },
+      high: { label: '고화질', hint: '작은 글씨와 사진에 적합' },
+    },
+    paperSize: {
+      title: '용지 크기',
+      a4: { label: 'A4', hint: '210 × 297 mm' },
+      letter: { label: '레터', hint: '8.5 × 11인치' },
+    },
+    port: {
+      title: '포트',
+      message: '주소 끝의 숫자입니다. 사용 중이면 다음 빈 포트를 씁니다.',
+      label: '포트 번호',
+      invalid: '{{minPort}}~{{maxPort}} 사이의 숫자를 입력하세요.',
+    },
+    autoClear: {
+      title: '다운로드 후 지우기',
+      offHint: '꺼 두면 매번 묻습니다',
+      onHint: '취소할 수 있는 카운트다운 후 지웁니다',
+    },
+    appearance: { title: '화면 모드', system: '시스템', light: '라이트', dark: '다크' },
+    language: { title: '앱 언어', system: '시스템' },
+    report: {
+      title: '문제 신고',
+      subject: 'PageFerry 문제 신고',
+      body: '어떤 문제가 있었나요?\n\n\n\n앱 버전: {{appVersion}}\n기기: {{modelName}}, {{systemVersion}}',
+      noMailTitle: '메일 앱이 없습니다',
+      noMailMessage: '어느 기기에서든 이 주소로 보내 주세요.',
+    },
+  },
+  about: {
+    title: '정보',
+    version: '버전 {{appVersion}}',
+    privacy: {
+      title: '개인정보 보호',
+      onDevice: {
+        title: '스캔은 이 휴대폰에만 보관됩니다',
+        message:
+          '계정도 클라우드도 없습니다. 갤러리와 백업에도 들어가지 않으니 휴대폰을 바꾸거나 앱을 삭제하기 전에 공유하세요.',
+      },
+      sharing: {
+        title: '공유할 때만 밖으로 나갑니다',
+        message:
+          '공유 화면이 열려 있는 동안 같은 Wi-Fi의 누구나 받을 수 있습니다. 연결은 암호화되지 않으니 신뢰하는 네트워크를 사용하세요.',
+      },
+      mlKit: {
+        title: '텍스트는 휴대폰에서 인식됩니다',
+        message:
+          'PageFerry는 Google의 ML Kit 라이브러리를 사용합니다. ML Kit는 사용 통계를 Google에 보내지만 이미지나 텍스트는 보내지 않습니다. Android의 “연속 스캔”은 Google Play 서비스에서 실행되며 처음 사용할 때 다운로드됩니다.',
+      },
+    },
+    licences: { title: '오픈소스 라이선스', packageCount_other: '패키지 {{count, number}}개' },
+  },
+  receiver: {
+    title: '{{date}} 스캔',
+    zipHint: 'Wi-Fi로 휴대폰에서 바로 전송',
+    downloadAll: '모두 다운로드(ZIP)',
+    filesHeading_other: '또는 하나씩 받기',
+    keepOpenTitle: '휴대폰에서 PageFerry를 열어 두세요',
+    keepOpenBody: '링크는 공유 화면이 표시되는 동안에만 작동합니다.',
+    browserWarningTitle: '브라우저가 물으면 “계속”을 선택하세요',
+    browserWarningBody: '파일은 일반 HTTP로 전송되며 네트워크 밖으로 나가지 않습니다.',
+    notFoundTitle: '페이지를 찾을 수 없음',
+    notFoundHeading: '이 주소에는 아무것도 없습니다',
+    notFoundBody: '주소가 잘못되었거나 더 이상 공유되지 않는 문서입니다.',
+    showDocuments: '공유된 문서 보기',
+  },
+  permissions: {
+    camera: 'PageFerry는 문서를 촬영해 PDF로 만들기 위해 카메라를 사용합니다.',
+    localNetwork: 'PageFerry에서 공유한 PDF를 같은 Wi-Fi의 브라우저가 받을 수 있게 합니다.',
+  },
+};
