@@ -1,9 +1,4 @@
-const ESM_PACKAGES = [
-  '@dr.pogodin',
-  '@shopify/flash-list',
-  'react-native-zoom-toolkit',
-  'uuid',
-].join('|');
+const ESM_PACKAGES = ['@dr.pogodin', 'react-native-zoom-toolkit', 'uuid'].join('|');
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],

@@ -8,10 +8,11 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type Variant = 'primary' | 'secondary' | 'danger' | 'text';
+type Variant = 'primary' | 'tonal' | 'secondary' | 'danger' | 'text';
 
 const VARIANT_COLORS: Record<Variant, { foreground: ColorName; background?: ColorName }> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
+  tonal: { foreground: 'primaryText', background: 'primaryTint' },
   secondary: { foreground: 'text', background: 'surfaceVariant' },
   danger: { foreground: 'onPrimary', background: 'danger' },
   text: { foreground: 'primaryText' },

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '../hooks/useLayoutSize';
 import { createCardStyle, createStylesHook } from '../theme/styles';
 import type { Tone } from '../theme/tones';
 import { AppText } from './AppText';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactLayout } from '../hooks/useLayoutSize';
 import { useScreenNavigation } from '../hooks/useScreenNavigation';
 import { boundedWidth, GUTTER, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStylesHook } from '../theme/styles';
@@ -37,6 +38,7 @@ export function ScreenHeader({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -46,7 +48,7 @@ export function ScreenHeader({
           <View style={styles.titles}>
             <AppText
               role="heading"
-              variant="headlineSmall"
+              variant={isCompact ? 'titleMedium' : 'headlineSmall'}
               color="onHeader"
               isChrome
               numberOfLines={2}

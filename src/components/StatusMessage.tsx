@@ -31,6 +31,6 @@ export function StatusMessage({ illustration, title, message, children }: Props)
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
-  texts: { width: '100%', maxWidth: 312, gap: 8 },
+  texts: { width: '100%', maxWidth: 300, gap: 8 },
   actions: { minWidth: 200, maxWidth: '100%', gap: 8 },
 });

@@ -17,5 +17,7 @@ export function useDocumentCaption({ createdAt, pages }: ScanDocument): string {
     return t('common.dateAndTime', { date: formatShortDate(date), time });
   }
 
-  return `${formatTimeTaken(new Date(createdAt))} · ${t('common.pageCount', { count: pages.length })}`;
+  // No-break spaces keep the number with its unit when the caption wraps.
+  const pageCount = t('common.pageCount', { count: pages.length }).replaceAll(' ', '\u00A0');
+  return `${formatTimeTaken(new Date(createdAt))} · ${pageCount}`;
 }

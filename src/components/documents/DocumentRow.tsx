@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,20 +9,23 @@ import { createCardStyle, createStylesHook } from '../../theme/styles';
 import { SelectionMark } from '../SelectionMark';
 import { SquareIconButton } from '../SquareIconButton';
 import { Touchable } from '../Touchable';
+import type { DocumentAction } from './DocumentActionOverlay';
 import { DocumentSummary } from './DocumentSummary';
 
 interface DocumentRowProps {
   document: ScanDocument;
   query?: string;
-  onOpenMenu: () => void;
+  isDisabled?: boolean;
+  onAction: (action: DocumentAction) => void;
   onLongPress?: () => void;
 }
 
 /** Opens Document Detail, at the first match of `query`. */
-export function DocumentRow({
+export const DocumentRow = memo(function DocumentRow({
   document,
   query = '',
-  onOpenMenu,
+  isDisabled,
+  onAction,
   onLongPress,
 }: DocumentRowProps): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +39,7 @@ export function DocumentRow({
           openScreen({ pathname: '/document/[id]', params: { id: document.id, query } })
         }
         onLongPress={onLongPress}
+        disabled={isDisabled}
         style={[styles.row, styles.rowWithMenu]}
       >
         <DocumentSummary document={document} query={query} />
@@ -44,12 +48,12 @@ export function DocumentRow({
         <SquareIconButton
           icon="ellipsis-horizontal"
           label={t('batch.rowActions', { title: document.title })}
-          onPress={onOpenMenu}
+          onPress={() => onAction({ kind: 'menu', document })}
         />
       </View>
     </View>
   );
-}
+});
 
 interface SelectableDocumentRowProps {
   document: ScanDocument;

@@ -52,6 +52,7 @@ export function RenameDialog({ document, onDismiss }: Props): ReactNode {
         isDisabled: titleError !== null,
         onPress: () => saveTitle(title),
       }}
+      hasUnsavedInput={title !== document.title}
       submission={submission}
       onDismiss={onDismiss}
     >

@@ -17,8 +17,9 @@ const MAX_DIALOG_WIDTH = 350;
 export interface DialogProps extends OverlayActionsProps {
   icon?: IconName;
   tone?: Tone;
-  title: ReactNode;
+  title: string;
   message?: string;
+  hasUnsavedInput?: boolean;
   children?: ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function Dialog({
   tone,
   title,
   message,
+  hasUnsavedInput,
   children,
   ...actionProps
 }: DialogProps): ReactNode {
@@ -41,6 +43,7 @@ export function Dialog({
   return (
     <Overlay
       onDismiss={actionProps.onDismiss}
+      hasUnsavedInput={hasUnsavedInput}
       style={[styles.position, { paddingBottom: keyboardHeight }]}
       surfaceStyle={styles.surface}
     >

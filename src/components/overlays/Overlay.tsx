@@ -6,6 +6,8 @@ import { Modal, Portal } from 'react-native-paper';
 interface Props {
   /** Called for Android back, a tap on the backdrop and the screen reader's escape gesture. */
   onDismiss: () => void;
+  /** A stray tap on the backdrop then does not discard the input. */
+  hasUnsavedInput?: boolean;
   /** Positions the surface on the screen. */
   style: StyleProp<ViewStyle>;
   surfaceStyle: StyleProp<ViewStyle>;
@@ -13,7 +15,13 @@ interface Props {
 }
 
 /** A modal layer that is open for as long as it is mounted. */
-export function Overlay({ onDismiss, style, surfaceStyle, children }: Props): ReactNode {
+export function Overlay({
+  onDismiss,
+  hasUnsavedInput,
+  style,
+  surfaceStyle,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   // Paper fades in only when `visible` changes, so the first render passes false.
   const isVisible = useDeferredValue(true, false);
@@ -21,6 +29,8 @@ export function Overlay({ onDismiss, style, surfaceStyle, children }: Props): Re
     <Portal>
       <Modal
         visible={isVisible}
+        dismissable={!hasUnsavedInput}
+        dismissableBackButton
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
         style={style}

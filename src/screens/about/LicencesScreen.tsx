@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import licences from '../../../assets/licences.generated.json';
@@ -27,22 +26,18 @@ export function LicencesScreen(): ReactNode {
         title={t('about.licences.title')}
         subtitle={t('about.licences.packageCount', { count: licences.packages.length })}
       />
-      <View style={styles.list}>
-        <FlashList
-          data={licences.packages}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <ListRow
-                icon="cube-outline"
-                title={item.name}
-                hint={`${item.version} · ${item.licence}`}
-                onPress={() => setOpenPackage(item)}
-              />
-            </View>
-          )}
-          contentContainerStyle={{ paddingTop: GUTTER, paddingBottom: insets.bottom + 8 }}
-        />
-      </View>
+      <FlatList
+        data={licences.packages}
+        renderItem={({ item }) => (
+          <ListRow
+            icon="cube-outline"
+            title={item.name}
+            hint={`${item.version} · ${item.licence}`}
+            onPress={() => setOpenPackage(item)}
+          />
+        )}
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + GUTTER }]}
+      />
       {openPackage && (
         <Sheet title={openPackage.name} subtitle={openPackage.licence} onDismiss={closeSheet}>
           <ScrollView style={styles.licenceText}>
@@ -58,7 +53,6 @@ export function LicencesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { ...boundedWidth, flex: 1 },
-  item: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  list: { ...boundedWidth, gap: 8, padding: GUTTER },
   licenceText: { paddingHorizontal: 4 },
 });

@@ -5,7 +5,7 @@ import { DeleteDocumentsDialog } from '../../components/documents/DeleteDocument
 import { HeaderButton, ScreenHeader } from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormats } from '../../hooks/useFormats';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useLayoutSize';
 import { countPages, sumPdfBytes, type ScanDocument } from '../../model/document';
 import type { Selection } from './useSelection';
 

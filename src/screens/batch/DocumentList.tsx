@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -26,7 +25,7 @@ export function DocumentList({
   selection: { selectedIds, toggleDocument },
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<ScanDocument>>(null);
+  const listRef = useRef<FlatList<ScanDocument>>(null);
   const [action, setAction] = useState<DocumentAction | null>(null);
 
   useEffect(() => {
@@ -34,8 +33,8 @@ export function DocumentList({
   }, [query]);
 
   return (
-    <View style={styles.container}>
-      <FlashList
+    <>
+      <FlatList
         ref={listRef}
         data={documents}
         keyExtractor={({ id }) => id}
@@ -48,18 +47,16 @@ export function DocumentList({
             onAction={setAction}
           />
         )}
-        // Otherwise a new scan is inserted above the visible rows.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={9}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{
+          ...boundedWidth,
           paddingTop: VERTICAL_PADDING,
           paddingBottom: VERTICAL_PADDING + (selectedIds ? 0 : insets.bottom),
         }}
       />
       {action && <DocumentActionOverlay action={action} onChange={setAction} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ container: { ...boundedWidth, flex: 1 } });

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -17,35 +17,13 @@ interface Props {
   onAction: (action: DocumentAction) => void;
 }
 
-export const DocumentListItem = memo(function DocumentListItem({
-  document,
-  query,
-  isSelected,
-  onToggle,
-  onAction,
-}: Props): ReactNode {
+function SwipeableRow({ document, query, onToggle, onAction }: Props): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedDocumentId, setSwipedDocumentId] = useState<string | null>(null);
-
-  // The list recycles this component for other documents.
-  useEffect(() => swipeableRef.current?.reset(), [document.id]);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function startAction(kind: DocumentAction['kind']): void {
     swipeableRef.current?.close();
     onAction({ kind, document });
-  }
-
-  if (isSelected !== undefined) {
-    return (
-      <View style={styles.item}>
-        <SelectableDocumentRow
-          document={document}
-          query={query}
-          isSelected={isSelected}
-          onToggle={() => onToggle(document.id)}
-        />
-      </View>
-    );
   }
 
   return (
@@ -53,19 +31,33 @@ export const DocumentListItem = memo(function DocumentListItem({
       ref={swipeableRef}
       overshootRight={false}
       childrenContainerStyle={styles.item}
-      onSwipeableWillOpen={() => setSwipedDocumentId(document.id)}
-      onSwipeableWillClose={() => setSwipedDocumentId(null)}
-      renderRightActions={() => (
-        <SwipeActions isRevealed={swipedDocumentId === document.id} onAction={startAction} />
-      )}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      renderRightActions={() => <SwipeActions isRevealed={isSwiped} onAction={startAction} />}
     >
       <DocumentRow
         document={document}
         query={query}
-        onOpenMenu={() => startAction('menu')}
+        isDisabled={isSwiped}
+        onAction={onAction}
         onLongPress={() => onToggle(document.id)}
       />
     </Swipeable>
+  );
+}
+
+export const DocumentListItem = memo(function DocumentListItem(props: Props): ReactNode {
+  const { document, query, isSelected, onToggle } = props;
+  if (isSelected === undefined) return <SwipeableRow {...props} />;
+  return (
+    <View style={styles.item}>
+      <SelectableDocumentRow
+        document={document}
+        query={query}
+        isSelected={isSelected}
+        onToggle={() => onToggle(document.id)}
+      />
+    </View>
   );
 });
 

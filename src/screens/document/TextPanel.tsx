@@ -7,7 +7,7 @@ import { OcrStatusPill } from '../../components/documents/OcrStatusPill';
 import { Notice } from '../../components/Notice';
 import { SquareIconButton } from '../../components/SquareIconButton';
 import { useCopyText } from '../../hooks/useCopyText';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useLayoutSize';
 import { hasText, type Page, type ScanDocument } from '../../model/document';
 import { boundedWidth, GUTTER, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { SelectableText } from './SelectableText';

@@ -1,38 +1,46 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { BottomBar, ToolbarButton } from '../../components/BottomBar';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useCaptureStore } from '../../hooks/useStores';
-import { createStylesHook } from '../../theme/styles';
+import { createStylesHook, usePalette } from '../../theme/styles';
 
 const BUTTON_SIZE = 80;
 const BUTTON_RADIUS = 26;
 
 export function CaptureBar(): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const styles = useStyles();
   const capturePhotos = useCaptureStore((state) => state.capturePhotos);
+  const isPickerOpen = useCaptureStore((state) => state.isPickerOpen);
   return (
     <BottomBar>
       <View style={styles.side}>
         <ToolbarButton
           icon="documents-outline"
           label={t('scan.scanStack')}
+          isDisabled={isPickerOpen}
           onPress={() => capturePhotos('scanner')}
         />
       </View>
       <View style={styles.buttonSurface}>
         <Touchable
           aria-label={t('scan.takePhoto')}
+          disabled={isPickerOpen}
           onPress={() => capturePhotos('camera')}
           style={styles.button}
         >
           <Icon name="scan-outline" color="onPrimary" size={52} />
           <View style={styles.innerIcon}>
-            <Icon name="camera" color="onPrimary" size={22} />
+            {isPickerOpen ? (
+              <ActivityIndicator color={palette.onPrimary} />
+            ) : (
+              <Icon name="camera" color="onPrimary" size={22} />
+            )}
           </View>
         </Touchable>
       </View>
@@ -40,6 +48,7 @@ export function CaptureBar(): ReactNode {
         <ToolbarButton
           icon="images-outline"
           label={t('scan.import')}
+          isDisabled={isPickerOpen}
           onPress={() => capturePhotos('photoPicker')}
         />
       </View>

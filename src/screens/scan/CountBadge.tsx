@@ -13,7 +13,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useFormats } from '../../hooks/useFormats';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useLayoutSize';
 import { useAdapters, useBatchStore } from '../../hooks/useStores';
 import { sumPdfBytes } from '../../model/document';
 import { RADIUS } from '../../theme/metrics';
@@ -76,13 +76,11 @@ export function CountBadge({ onPress }: { onPress: () => void }): ReactNode {
           </AppText>
         </View>
         {count > 0 && (
-          <View style={styles.shareButton}>
+          <View style={[styles.shareButton, isCompact && styles.compactShareButton]}>
             <Icon name="wifi" color="onPrimary" />
-            {!isCompact && (
-              <AppText variant="titleSmall" color="onPrimary" isChrome>
-                {t('common.share')}
-              </AppText>
-            )}
+            <AppText variant={isCompact ? 'labelSmall' : 'titleSmall'} color="onPrimary" isChrome>
+              {t('common.share')}
+            </AppText>
           </View>
         )}
       </Touchable>
@@ -108,12 +106,18 @@ const useStyles = createStylesHook((palette) => ({
   },
   texts: { flex: 1 },
   shareButton: {
-    height: 44,
+    minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 14,
     borderRadius: RADIUS.control,
     backgroundColor: palette.primary,
+  },
+  compactShareButton: {
+    flexDirection: 'column',
+    gap: 0,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
   },
 }));

@@ -27,16 +27,6 @@ export function LatestDocuments({ latestDocument }: { latestDocument: ScanDocume
   const [action, setAction] = useState<DocumentAction | null>(null);
   const { id, title, ocrStatus } = latestDocument;
 
-  function renderRow(document: ScanDocument): ReactNode {
-    return (
-      <DocumentRow
-        key={document.id}
-        document={document}
-        onOpenMenu={() => setAction({ kind: 'menu', document })}
-      />
-    );
-  }
-
   return (
     <>
       {ocrStatus === 'failed' && (
@@ -59,14 +49,16 @@ export function LatestDocuments({ latestDocument }: { latestDocument: ScanDocume
         </AppText>
         <Button variant="text" label={t('scan.seeAll')} onPress={() => openScreen('/batch')} />
       </View>
-      {renderRow(latestDocument)}
+      <DocumentRow document={latestDocument} onAction={setAction} />
       <Button
-        variant="secondary"
+        variant="tonal"
         icon="add"
         label={t('scan.addPageTo', { title })}
         onPress={() => capturePhotos('camera', { kind: 'appendPage', documentId: id })}
       />
-      {earlierDocuments.map(renderRow)}
+      {earlierDocuments.map((document) => (
+        <DocumentRow key={document.id} document={document} onAction={setAction} />
+      ))}
       {action && <DocumentActionOverlay action={action} onChange={setAction} />}
     </>
   );

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { useIsShortLayout } from '../../hooks/useLayoutSize';
 import { createStylesHook, usePalette } from '../../theme/styles';
 
 const SWEEP_DURATION_MS = 2200;
@@ -21,7 +22,7 @@ const LINE_POSITIONS = { top: 0.2, still: 0.52, bottom: 0.8 };
 export function ScanIllustration(): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
-  const size = useWindowDimensions().height < 700 ? 124 : 240;
+  const size = useIsShortLayout() ? 124 : 240;
   const isMotionReduced = useReducedMotion();
   const position = useSharedValue(isMotionReduced ? LINE_POSITIONS.still : LINE_POSITIONS.top);
   const lineStyle = useAnimatedStyle(() => ({

@@ -34,6 +34,7 @@ function PortDialog({
       title={t('settings.port.title')}
       message={t('settings.port.message')}
       action={{ label: t('common.save'), onPress: savePort }}
+      hasUnsavedInput={input !== initialInput}
       submission={submission}
       onDismiss={onDismiss}
     >

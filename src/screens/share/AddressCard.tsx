@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useIsShortLayout } from '../../hooks/useLayoutSize';
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS } from '../../theme/metrics';
 import { createCardStyle, createStylesHook, usePalette } from '../../theme/styles';
 
@@ -36,7 +37,8 @@ export function AddressCard({ host }: { host: string }): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
   const copyText = useCopyText();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isShort = useIsShortLayout();
   const fontSize = fitFontSize(
     host,
     Math.min(width, MAX_CONTENT_WIDTH) - 2 * (GUTTER + CARD_PADDING),
@@ -61,20 +63,23 @@ export function AddressCard({ host }: { host: string }): ReactNode {
         <Text style={[styles.scheme, { fontSize: fontSize * SCHEME_SCALE }]}>{SCHEME}</Text>
         {host}
       </AppText>
-      <View accessible role="img" aria-label={t('share.address.qrCode')} style={styles.qrCode}>
-        <QRCode
-          value={url}
-          size={height < 700 ? 88 : 128}
-          color={palette.ink}
-          backgroundColor={palette.paper}
+      <View style={isShort ? styles.shortcutRow : styles.shortcutColumn}>
+        <View accessible role="img" aria-label={t('share.address.qrCode')} style={styles.qrCode}>
+          <QRCode
+            value={url}
+            size={isShort ? 72 : 128}
+            color={palette.ink}
+            backgroundColor={palette.paper}
+          />
+        </View>
+        <Button
+          variant="text"
+          icon="copy-outline"
+          style={styles.copyButton}
+          label={t('share.address.copy')}
+          onPress={() => copyText(url, t('share.address.copied'))}
         />
       </View>
-      <Button
-        variant="text"
-        icon="copy-outline"
-        label={t('share.address.copy')}
-        onPress={() => copyText(url, t('share.address.copied'))}
-      />
     </View>
   );
 }
@@ -89,8 +94,16 @@ const useStyles = createStylesHook((palette) => ({
   },
   address: { alignSelf: 'stretch' },
   scheme: { color: palette.secondaryText, fontWeight: '500', letterSpacing: 0 },
+  shortcutColumn: { alignItems: 'center', marginTop: 8 },
+  shortcutRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    padding: 8,
+    paddingTop: 0,
+  },
+  copyButton: { flexShrink: 1 },
   qrCode: {
-    marginTop: 8,
     padding: 12,
     borderRadius: RADIUS.control,
     backgroundColor: palette.paper,

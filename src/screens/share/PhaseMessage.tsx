@@ -19,7 +19,7 @@ const SYMBOLS: Record<MessagePhase['kind'], IllustrationSymbol> = {
   checkingNetwork: 'wifi',
   preparing: 'zip',
   paused: 'pause',
-  noWifi: 'noWifi',
+  noWifi: 'wifi',
   empty: 'add',
   noPort: 'alert',
   noSpace: 'storage',
