@@ -29,6 +29,11 @@ module.exports = [
   { ignores: ['**/dist/', '**/.expo/', '.cache/', 'android/', 'ios/'] },
   ...expoConfig,
   {
+    rules: {
+      'import/order': ['error', { groups: ['builtin', 'external', 'parent', 'sibling'] }],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     plugins: { '@typescript-eslint': require('@typescript-eslint/eslint-plugin') },

@@ -17,6 +17,15 @@ const scenarios: Scenario[] = [
   { name: 'share-preparing', behavior: { zipWriting: 'held' } },
   { name: 'share-waiting' },
   {
+    name: 'share-while-processing',
+    route: '/',
+    behavior: { photos: ['letter'], ocr: 'held' },
+    runSteps: pressButtons((t) => [
+      t('scan.takePhoto'),
+      t('scan.badge.label', { count: documents.length }),
+    ]),
+  },
+  {
     name: 'share-longest-address',
     isMain: true,
     settings: { port: 65535 },

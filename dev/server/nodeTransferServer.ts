@@ -1,7 +1,7 @@
-import express, { type Express, type Response } from 'express';
 import { once } from 'node:events';
 import { statSync } from 'node:fs';
 import { createServer, type Server, type ServerResponse } from 'node:http';
+import express, { type Express, type Response } from 'express';
 
 import type { FileSystem } from '../../src/platform/fileSystem';
 import { COMMON_HEADERS, HTML_CONTENT_TYPE } from '../../src/platform/lighttpd/headers';

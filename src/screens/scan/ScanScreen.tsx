@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FailedJobNotices } from '../../components/FailedJobNotices';
+import { QueueProgressRow } from '../../components/QueueProgressRow';
 import { Screen, ScrollingContent } from '../../components/Screen';
 import { HeaderButton, ScreenHeader } from '../../components/ScreenHeader';
 import { StatusMessage } from '../../components/StatusMessage';
@@ -11,7 +12,6 @@ import { CaptureBar } from './CaptureBar';
 import { CountBadge } from './CountBadge';
 import { GroupingSheet } from './GroupingSheet';
 import { LatestDocuments } from './LatestDocuments';
-import { ProgressRow } from './ProgressRow';
 import { ScanIllustration } from './ScanIllustration';
 
 export function ScanScreen(): ReactNode {
@@ -43,7 +43,7 @@ export function ScanScreen(): ReactNode {
         <CountBadge onPress={() => openScreen('/share')} />
       </ScreenHeader>
       <ScrollingContent hasBottomBar>
-        <ProgressRow />
+        <QueueProgressRow />
         <FailedJobNotices />
         {latestDocument ? (
           <LatestDocuments latestDocument={latestDocument} />

@@ -5,6 +5,7 @@ import { BackToScanButton } from '../../components/BackToScanButton';
 import { Button } from '../../components/Button';
 import { Illustration, type IllustrationSymbol } from '../../components/Illustration';
 import { ProgressBar } from '../../components/ProgressBar';
+import { QueueProgressRow } from '../../components/QueueProgressRow';
 import { ScrollingContent } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -95,6 +96,7 @@ export function PhaseMessage({ phase }: { phase: MessagePhase }): ReactNode {
 
   return (
     <ScrollingContent>
+      <QueueProgressRow />
       <StatusMessage
         illustration={<Illustration symbol={SYMBOLS[phase.kind]} />}
         title={title}

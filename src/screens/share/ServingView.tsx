@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { QueueProgressRow } from '../../components/QueueProgressRow';
 import { ScrollingContent } from '../../components/Screen';
 import { ActivityLog } from './ActivityLog';
 import { AddressCard } from './AddressCard';
@@ -22,6 +23,7 @@ export function ServingView({ host, onStop }: Props): ReactNode {
   return (
     <>
       <ScrollingContent hasBottomBar>
+        <QueueProgressRow />
         <AddressCard host={host} />
         <Notice
           icon="phone-portrait-outline"

@@ -9,6 +9,7 @@ import {
   runAndSettle,
   sendRequest,
 } from '../../../test/support/renderApp';
+import { suspendNextCall } from '../../../test/support/suspendNextCall';
 import { AddressCard } from './AddressCard';
 
 jest.mock('./AddressCard', () => ({
@@ -60,6 +61,14 @@ test('connection help appears after 30 seconds without a request', async () => {
   await runAndSettle(undefined, 30_000);
 
   expect(screen.getByText('Page not opening?')).toBeOnTheScreen();
+});
+
+test('a photo that is not in the zip yet is shown as in progress', async () => {
+  suspendNextCall(app.adapters.textRecognizer, 'recognizeText');
+
+  await runAndSettle(() => app.capturePhoto('Receipt from the bakery'));
+
+  expect(screen.getByText('Recognising text…')).toBeOnTheScreen();
 });
 
 describe('the log', () => {

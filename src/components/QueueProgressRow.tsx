@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Thumbnail } from '../../components/documents/Thumbnail';
-import { ProgressBar } from '../../components/ProgressBar';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useCaptureStore } from '../../hooks/useStores';
-import { countWaitingJobs } from '../../services/capture/queueState';
-import { createCardStyle, createStylesHook } from '../../theme/styles';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useCaptureStore } from '../hooks/useStores';
+import { countWaitingJobs } from '../services/capture/queueState';
+import { createCardStyle, createStylesHook } from '../theme/styles';
+import { ProgressBar } from './ProgressBar';
+import { Thumbnail } from './documents/Thumbnail';
+import { AppText } from './AppText';
 
 /** How much of one photo's share of the bar each stage fills. */
 const STAGE_FRACTIONS = { recognizing: 0.35, creatingPdf: 0.85 };
 
-export function ProgressRow(): ReactNode {
+export function QueueProgressRow(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const progress = useCaptureStore((state) => state.progress);
