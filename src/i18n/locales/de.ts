@@ -41,7 +41,7 @@ export const de: Catalogue = {
     },
   },
   scan: {
-    tagline: 'Scans bleiben auf dem Handy',
+    tagline: 'Alles bleibt bei dir',
     badge: {
       unit_one: 'Dokument',
       unit_other: 'Dokumente',
@@ -129,8 +129,8 @@ export const de: Catalogue = {
   },
   batch: {
     title: 'Ablage',
-    matchCount_one: '{{matchCount, number}} von {{count, number}} Dokument',
-    matchCount_other: '{{matchCount, number}} von {{count, number}} Dokumenten',
+    matchCount_one: '{{matchCount, number}} von {{count, number}}',
+    matchCount_other: '{{matchCount, number}} von {{count, number}}',
     search: 'Titel und Text durchsuchen',
     clearSearch: 'Suche leeren',
     status: {
@@ -404,7 +404,7 @@ export const de: Catalogue = {
   receiver: {
     title: 'Scans, {{date}}',
     zipHint: 'Direkt vom Handy, über dein WLAN',
-    downloadAll: 'Alle herunterladen (ZIP)',
+    downloadAll: 'Alle laden (ZIP)',
     filesHeading_one: 'Oder nur das PDF',
     filesHeading_other: 'Oder einzeln',
     keepOpenTitle: 'Lass PageFerry auf dem Handy offen',

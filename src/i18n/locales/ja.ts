@@ -234,7 +234,7 @@ export const ja: CatalogueWithoutSingular = {
     stop: '停止',
     address: {
       hint: 'このアドレスをブラウザに入力',
-      copy: 'アドレスをコピー',
+      copy: 'コピー',
       copied: 'アドレスをコピーしました',
       qrCode: 'アドレスのQRコード',
     },
@@ -260,7 +260,7 @@ export const ja: CatalogueWithoutSingular = {
     },
     complete: {
       title: '転送が完了しました。',
-      confirm: 'これらの書類を端末から消去しますか？',
+      confirm: '書類を端末から消去しますか？',
       downloadedBy_other: '{{clientIp}}が{{count, number}}件をダウンロード',
       countdown_other: '{{count, number}}秒後にこれらの書類を端末から消去します。',
       failed: '消去できませんでした。書類は端末に残っています。',
@@ -372,7 +372,7 @@ export const ja: CatalogueWithoutSingular = {
   receiver: {
     title: '{{date}}のスキャン',
     zipHint: 'Wi-Fi経由でスマートフォンから直接',
-    downloadAll: 'すべてダウンロード（ZIP）',
+    downloadAll: 'すべて保存（ZIP）',
     filesHeading_other: '個別にダウンロード',
     keepOpenTitle: 'PageFerryは開いたままに',
     keepOpenBody: 'リンクは共有画面を表示している間だけ有効です。',

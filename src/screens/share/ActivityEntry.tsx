@@ -84,14 +84,14 @@ function DownloadEntry({
       })}
       trailingText={status === 'complete' ? formatTime(new Date(at)) : sizeProgress}
     >
-      <AppText variant="bodySmall" color="secondaryText" numberOfLines={2}>
-        {clientIp} · {fileName}
-      </AppText>
       {status === 'started' && (
         <View style={styles.progress}>
           <ProgressBar label={title} progress={bytesSent / totalBytes} />
         </View>
       )}
+      <AppText variant="bodySmall" color="secondaryText" numberOfLines={1}>
+        {clientIp} · {fileName}
+      </AppText>
     </LogRow>
   );
 }
@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   title: { flexGrow: 1, flexShrink: 1 },
-  progress: { marginTop: 8 },
+  progress: { marginVertical: 6 },
 });
