@@ -2,7 +2,13 @@ import { Mutex } from 'async-mutex';
 
 import type { Batch, BatchContents } from '../../model/batch';
 import type { CaptureJob } from '../../model/captureJob';
-import { deriveDocument, listFilePaths, type DocumentRecord } from '../../model/document';
+import {
+  deriveDocument,
+  isSent,
+  listFilePaths,
+  type DocumentRecord,
+  type ScanDocument,
+} from '../../model/document';
 import type { Adapters } from '../../platform/adapters';
 import type { StateAccess } from '../stateAccess';
 import {
@@ -20,7 +26,6 @@ export interface BatchUpdate {
   deletedDocumentIds?: string[];
   /** The jobs whose pages are in `savedDocuments`. They leave the queue in the same commit. */
   completedJobs?: CaptureJob[];
-  transferCompletedAt?: string;
 }
 
 /** Keeps the batch in memory, its records and its files consistent with each other. */
@@ -35,6 +40,8 @@ export interface BatchRepository {
   updateBatch(
     prepareUpdate: (contents: BatchContents, draft: FileDraft) => Promise<BatchUpdate | null>,
   ): Promise<void>;
+  /** Commits the time of a transfer, and marks the documents at `revisionIds` as sent. */
+  recordTransfer(revisionIds: readonly string[]): Promise<void>;
 }
 
 interface Dependencies extends StateAccess<BatchContents> {
@@ -62,6 +69,18 @@ function replaceDocuments<Document extends DocumentRecord>(
   return [...documentsById.values()];
 }
 
+function markAsSent(
+  documents: readonly ScanDocument[],
+  revisionIds: readonly string[],
+): ScanDocument[] {
+  const sentIds = new Set(revisionIds);
+  return documents.map((document) =>
+    sentIds.has(document.revisionId)
+      ? { ...document, sentRevisionId: document.revisionId }
+      : document,
+  );
+}
+
 export function createBatchRepository({
   adapters,
   recordStorage,
@@ -86,7 +105,6 @@ export function createBatchRepository({
     savedDocuments = [],
     deletedDocumentIds = [],
     completedJobs,
-    transferCompletedAt,
   }: BatchUpdate): Promise<void> {
     const previous = getState();
     const affectedIds = new Set([...savedDocuments.map(({ id }) => id), ...deletedDocumentIds]);
@@ -98,13 +116,9 @@ export function createBatchRepository({
 
     const hasNewDocument = affectedDocuments.length < affectedIds.size;
     const batch =
-      hasNewDocument || deletedDocumentIds.length > 0 || transferCompletedAt
+      hasNewDocument || deletedDocumentIds.length > 0
         ? describeDocuments(
-            {
-              ...previous.batch,
-              lastTransferCompletedAt:
-                transferCompletedAt ?? previous.batch.lastTransferCompletedAt,
-            },
+            previous.batch,
             replaceDocuments(previous.documents, savedDocuments, deletedDocumentIds),
           )
         : undefined;
@@ -132,6 +146,16 @@ export function createBatchRepository({
     );
   }
 
+  function commitTransfer(revisionIds: readonly string[]): Promise<void> {
+    const previous = getState();
+    const batch = { ...previous.batch, lastTransferCompletedAt: new Date().toISOString() };
+    const earlierIds = previous.documents.filter(isSent).map(({ revisionId }) => revisionId);
+    const sentRevisionIds = [...new Set([...earlierIds, ...revisionIds])];
+    return recordStorage.commitChange({ batch, sentRevisionIds }, () =>
+      setState({ batch, documents: markAsSent(getState().documents, revisionIds) }),
+    );
+  }
+
   async function runWithDraft<Result>(
     task: (draft: FileDraft) => Promise<Result>,
   ): Promise<Result> {
@@ -147,13 +171,13 @@ export function createBatchRepository({
     getContents: getState,
     runWithDraft,
 
-    async hydrate({ batch = getState().batch, documents }) {
+    async hydrate({ batch = getState().batch, documents, sentRevisionIds = [] }) {
       documents.flatMap(listFilePaths).forEach((path) => committedPaths.add(path));
       const abandonedFileNames = await listDraftFileNames(adapters.fileSystem);
       await releaseDraftFiles(adapters.fileSystem, abandonedFileNames, committedPaths);
       setState({
         batch: describeDocuments(batch, documents),
-        documents: documents.map(toDocument),
+        documents: markAsSent(documents.map(toDocument), sentRevisionIds),
       });
     },
 
@@ -175,5 +199,7 @@ export function createBatchRepository({
           if (update) await commitUpdate(update);
         }),
       ),
+
+    recordTransfer: (revisionIds) => mutex.runExclusive(() => commitTransfer(revisionIds)),
   };
 }

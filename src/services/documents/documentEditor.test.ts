@@ -1,7 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 
 import { listContentFiles } from '../../../test/support/storageAssertions';
-import { startTestApp } from '../../../test/support/testApp';
+import { restartTestApp, startTestApp } from '../../../test/support/testApp';
 import { isSent } from '../../model/document';
 
 let app, editor, invoice, letter;
@@ -92,6 +92,30 @@ describe('recordTransfer', () => {
     await editor.recordTransfer([invoice]);
 
     expect(app.getDocuments().map(isSent)).toEqual([true, false]);
+  });
+
+  test('keeps the marks of an earlier transfer after a restart', async () => {
+    await editor.recordTransfer([invoice]);
+
+    await editor.recordTransfer([letter]);
+
+    expect((await restartTestApp(app)).getDocuments().map(isSent)).toEqual([true, true]);
+  });
+
+  test('rewrites no document record', async () => {
+    const writeValue = jest.spyOn(app.adapters.keyValueStorage, 'writeValue');
+
+    await editor.recordTransfer([invoice, letter]);
+
+    expect(writeValue.mock.calls.map(([key]) => key)).toEqual(['batch', 'sentRevisionIds']);
+  });
+
+  test('does not cover a change made during the download', async () => {
+    await editor.renameDocument(letter.id, 'Bank');
+
+    await editor.recordTransfer([invoice, letter]);
+
+    expect((await restartTestApp(app)).getDocuments().map(isSent)).toEqual([true, false]);
   });
 
   test('does not cover a later change', async () => {

@@ -79,12 +79,6 @@ export function createDocumentEditor({ adapters, repository }: DocumentServices)
       })),
 
     recordTransfer: (revisions) =>
-      repository.updateBatch(async ({ documents }) => ({
-        savedDocuments: filterByRevision(documents, revisions).map((document) => ({
-          ...document,
-          sentRevisionId: document.revisionId,
-        })),
-        transferCompletedAt: new Date().toISOString(),
-      })),
+      repository.recordTransfer(revisions.map(({ revisionId }) => revisionId)),
   };
 }

@@ -21,6 +21,7 @@ const envelopeSchema = z
     batch: batchSchema.optional(),
     settings: settingsSchema.optional(),
     captureTarget: captureTargetSchema.optional(),
+    sentRevisionIds: z.array(z.uuid()).optional(),
     document: documentRecordSchema.optional(),
     job: captureJobSchema.optional(),
   })
@@ -33,6 +34,8 @@ export interface StoredRecords {
   settings?: Settings;
   /** The target of the most recent camera launch. */
   captureTarget?: CaptureTarget;
+  /** Overrides the documents' `sentRevisionId`, so that a transfer does not rewrite every record. */
+  sentRevisionIds?: string[];
   documents: DocumentRecord[];
   jobs: CaptureJob[];
 }
@@ -58,6 +61,7 @@ export function encodeChange({
   batch,
   settings,
   captureTarget,
+  sentRevisionIds,
   documents = [],
   jobs = [],
   deletedDocumentIds = [],
@@ -68,6 +72,7 @@ export function encodeChange({
   if (batch) values.batch = encodeEnvelope({ batch });
   if (settings) values.settings = encodeEnvelope({ settings });
   if (captureTarget) values.captureTarget = encodeEnvelope({ captureTarget });
+  if (sentRevisionIds) values.sentRevisionIds = encodeEnvelope({ sentRevisionIds });
   for (const document of documents)
     values[`document.${document.id}`] = encodeEnvelope({ document });
   for (const id of deletedDocumentIds) values[`document.${id}`] = null;
@@ -81,6 +86,7 @@ export function collectRecords(envelopes: Envelope[]): StoredRecords {
     batch: envelopes.find((envelope) => envelope.batch)?.batch,
     settings: envelopes.find((envelope) => envelope.settings)?.settings,
     captureTarget: envelopes.find((envelope) => envelope.captureTarget)?.captureTarget,
+    sentRevisionIds: envelopes.find((envelope) => envelope.sentRevisionIds)?.sentRevisionIds,
     documents: envelopes
       .flatMap((envelope) => envelope.document ?? [])
       .sort((left, right) => left.scanNumber - right.scanNumber),
