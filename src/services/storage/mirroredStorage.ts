@@ -7,6 +7,9 @@ const MIRROR_EXTENSION = '.json';
 /** Android cannot read back a value above about 2 MB, and a UTF-16 unit takes up to 3 bytes. */
 const MAX_STORAGE_VALUE_LENGTH = 600_000;
 
+/** The event loop runs between reads, and `multiGet` takes quadratic time in its number of keys. */
+const KEYS_PER_READ = 100;
+
 export type StorageAdapters = Pick<Adapters, 'fileSystem' | 'keyValueStorage'>;
 
 /** Keeps each value in AsyncStorage and in a file, so that either copy can restore the other. */
@@ -45,20 +48,24 @@ export function createMirroredStorage({
 
   return {
     async readValues(accept) {
-      const storedValues = await keyValueStorage.readValues(await keyValueStorage.listKeys());
+      const storedKeys = await keyValueStorage.listKeys();
       const mirroredKeys = await listMirroredKeys();
+      const unreadKeys = [...new Set([...storedKeys, ...mirroredKeys])];
 
-      // A failed repair must not prevent reading. The next launch attempts it again.
-      for (const key of new Set([...Object.keys(storedValues), ...mirroredKeys])) {
-        const storedValue = storedValues[key];
-        if (storedValue !== undefined && accept(key, storedValue)) {
-          if (!mirroredKeys.has(key)) {
-            await fileSystem.writeFile(getMirrorPath(key), storedValue).catch(() => {});
+      while (unreadKeys.length > 0) {
+        const keys = unreadKeys.splice(0, KEYS_PER_READ);
+        const storedValues = await keyValueStorage.readValues(keys);
+        // A failed repair must not prevent reading. The next launch attempts it again.
+        for (const key of keys) {
+          const storedValue = storedValues[key];
+          if (storedValue !== undefined && accept(key, storedValue)) {
+            if (!mirroredKeys.has(key)) {
+              await fileSystem.writeFile(getMirrorPath(key), storedValue).catch(() => {});
+            }
+          } else if (mirroredKeys.has(key)) {
+            const value = await fileSystem.readText(getMirrorPath(key));
+            if (accept(key, value)) await writeStorageCopy(key, value).catch(() => {});
           }
-        } else if (mirroredKeys.has(key)) {
-          const mirroredValue = await fileSystem.readText(getMirrorPath(key));
-          if (accept(key, mirroredValue))
-            await writeStorageCopy(key, mirroredValue).catch(() => {});
         }
       }
     },
