@@ -42,6 +42,8 @@ export function createLighttpdServer(
     const workDirectory = `${site.directoryPath}/lighttpd`;
     const logPath = `${workDirectory}/transfer.log`;
     const resources = createResourceTable(site);
+    // This read is asynchronous on the phone, so the event loop runs between the two long steps.
+    const notFoundPage = await fileSystem.readBytes(site.notFoundPagePath);
     const launchOptions = {
       hostname: ip,
       port,
@@ -56,7 +58,6 @@ export function createLighttpdServer(
       }),
     };
 
-    const notFoundPage = await fileSystem.readBytes(site.notFoundPagePath);
     await fileSystem.writeFile(`${workDirectory}/404.html`, notFoundPage);
     await fileSystem.writeFile(logPath, '');
     const stopPolling = pollLog(await fileSystem.openReader(logPath), (line) => {

@@ -24,15 +24,14 @@ function toAsciiFileName(fileName: string): string {
     .replace(/[^ -~]|["%;\\]/gu, '_');
 }
 
-function encodeByte(byte: number): string {
-  return `%${byte.toString(16).toUpperCase().padStart(2, '0')}`;
+function encodeAsciiCharacter(character: string): string {
+  return `%${character.charCodeAt(0).toString(16).toUpperCase()}`;
 }
 
-/** RFC 8187. `encodeURIComponent` throws on a lone surrogate and leaves `'()*` unencoded. */
+/** RFC 8187. `encodeURIComponent` throws on a lone surrogate and leaves `!'()*` unencoded. */
 function encodeExtendedValue(value: string): string {
-  return value.replace(/[^\w.~-]+/g, (text) =>
-    Array.from(new TextEncoder().encode(text), encodeByte).join(''),
-  );
+  const wellFormedValue = value.replace(/\p{Cs}/gu, '\ufffd');
+  return encodeURIComponent(wellFormedValue).replace(/[!'()*]/g, encodeAsciiCharacter);
 }
 
 /** The result is printable ASCII for any `fileName`. */
