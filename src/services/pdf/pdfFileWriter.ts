@@ -1,4 +1,3 @@
-import { buf as updateCrc32 } from 'crc-32';
 import { zlibSync } from 'fflate';
 import {
   PDFContext,
@@ -13,6 +12,7 @@ import {
 import type { DocumentRecord } from '../../model/document';
 import type { FileWriter } from '../../platform/fileSystem';
 import { yieldToEventLoop } from '../yieldToEventLoop';
+import { updateCrc32 } from './updateCrc32';
 
 /** The CRC-32 of one chunk takes a few milliseconds without a JIT. */
 const CHUNK_BYTES = 128 * 1024;
