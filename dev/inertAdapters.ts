@@ -3,7 +3,7 @@ import type { Adapters } from '../src/platform/adapters';
 
 /** The capabilities that a computer lacks or does not need, in Node and in the browser. */
 export const INERT_ADAPTERS = {
-  appLifecycle: { onForegroundChange: () => () => {} },
+  appLifecycle: { onForegroundChange: () => () => {}, reloadApp: () => {} },
   clipboard: { copyText: async () => {} },
   deviceInfo: {
     appVersion: appConfig.expo.version,

@@ -79,6 +79,7 @@ export function createBrowserAdapters(session: Session): Adapters {
     ...INERT_ADAPTERS,
     // A hidden tab counts as foreground, because the receiver page opens in a second tab.
     appLifecycle: {
+      reloadApp: () => location.reload(),
       onForegroundChange: (listener) =>
         onCompanionEvent('foreground', ({ isForeground }) => listener(isForeground)),
     },

@@ -6,7 +6,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { FileSystem } from '../../src/platform/fileSystem';
 
 /** Resolves `path` against `directory`, and throws if the result is outside it. */
-export function resolveInside(directory: string, path: string): string {
+function resolveInside(directory: string, path: string): string {
   const absolutePath = nodePath.resolve(directory, path);
   const relativePath = nodePath.relative(directory, absolutePath);
   if (relativePath.split(nodePath.sep)[0] === '..' || nodePath.isAbsolute(relativePath)) {

@@ -110,6 +110,7 @@ export function createScriptedDevice(
       fileSystem: createScriptedFileSystem(fileSystem, behavior, injectFault, batchBytes),
       photoSources: createScriptedPhotoSources(adapters, behavior),
       appLifecycle: {
+        reloadApp: () => {},
         onForegroundChange(listener) {
           lifecycle.on('foreground', listener);
           return () => lifecycle.off('foreground', listener);

@@ -16,14 +16,13 @@ interface Seed {
 
 const seedsByDescription = new Map<string, Promise<Seed>>();
 
-/** Sets what only time, a transfer or thousands of scans would produce. */
+/** Sets what only time or thousands of scans would produce. */
 function applyHistory(record: DocumentRecord, document?: SeededDocument): DocumentRecord {
-  const { ageMinutes = 0, isSent = false, repeatCount = 1 } = document ?? {};
+  const { ageMinutes = 0, repeatCount = 1 } = document ?? {};
   const pages = Array.from({ length: repeatCount }, () => record.pages).flat();
   return {
     ...record,
     createdAt: subMinutes(SCENARIO_TIME, ageMinutes).toISOString(),
-    sentRevisionId: isSent ? record.revisionId : null,
     pages: pages.map((page) => ({ ...page, id: crypto.randomUUID() })),
   };
 }
@@ -39,7 +38,10 @@ async function createSeed(documents: SeededDocument[]): Promise<Seed> {
   const recordStorage = createRecordStorage(adapters);
   const stored = await recordStorage.loadRecords();
   const records = stored.documents.map((record, index) => applyHistory(record, documents[index]));
-  await recordStorage.commitChange({ documents: records });
+  const sentRevisionIds = records
+    .filter((_, index) => documents[index]?.isSent)
+    .map(({ revisionId }) => revisionId);
+  await recordStorage.commitChange({ documents: records, sentRevisionIds });
   return { dataDirectory, records };
 }
 

@@ -3,13 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useCaptureStore } from '../hooks/useStores';
-import { listFailedJobs, type JobFailure } from '../services/capture/queueState';
+import type { CaptureJob } from '../model/captureJob';
+import type { JobFailure } from '../services/capture/queueState';
 import { Notice } from './Notice';
 import { ConfirmDialog } from './overlays/ConfirmDialog';
 
-function FailedJobNotice({ failure }: { failure: JobFailure }): ReactNode {
+function FailedJobNotice({
+  failure,
+  jobIds,
+}: {
+  failure: JobFailure;
+  jobIds: string[];
+}): ReactNode {
   const { t } = useTranslation();
-  const count = useCaptureStore((state) => listFailedJobs(state, failure).length);
+  const count = jobIds.length;
   const retryFailedJobs = useCaptureStore((state) => state.retryFailedJobs);
   const discardFailedJobs = useCaptureStore((state) => state.discardFailedJobs);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -23,7 +30,7 @@ function FailedJobNotice({ failure }: { failure: JobFailure }): ReactNode {
       title={title}
       message={t(`scan.failure.${failure}`)}
       actions={[
-        { label: t('common.retry'), onPress: () => retryFailedJobs(failure) },
+        { label: t('common.retry'), onPress: () => retryFailedJobs(jobIds) },
         { label: t('scan.failure.discard'), onPress: () => setIsConfirmingDiscard(true) },
       ]}
     >
@@ -34,7 +41,7 @@ function FailedJobNotice({ failure }: { failure: JobFailure }): ReactNode {
           title={t('scan.failure.discardTitle', { count })}
           message={t('scan.failure.discardMessage')}
           confirmLabel={t('scan.failure.discard')}
-          onConfirm={() => discardFailedJobs(failure)}
+          onConfirm={() => discardFailedJobs(jobIds)}
           onDismiss={() => setIsConfirmingDiscard(false)}
         />
       )}
@@ -42,10 +49,19 @@ function FailedJobNotice({ failure }: { failure: JobFailure }): ReactNode {
   );
 }
 
-/** One notice for each cause of failure in the capture queue. */
-export function FailedJobNotices(): ReactNode {
+/** One notice for each cause of failure in the capture queue, or among one document's photos. */
+export function FailedJobNotices({ documentId }: { documentId?: string }): ReactNode {
+  const jobs = useCaptureStore((state) => state.jobs);
   const failures = useCaptureStore((state) => state.failures);
-  return [...new Set(Object.values(failures))].map((failure) => (
-    <FailedJobNotice key={failure} failure={failure} />
-  ));
+
+  function isListed({ target }: CaptureJob): boolean {
+    return !documentId || (target?.kind !== 'newDocument' && target?.documentId === documentId);
+  }
+
+  return [...new Set(Object.values(failures))].map((failure) => {
+    const jobIds = jobs
+      .filter((job) => failures[job.id] === failure && isListed(job))
+      .map(({ id }) => id);
+    return jobIds.length > 0 && <FailedJobNotice key={failure} failure={failure} jobIds={jobIds} />;
+  });
 }

@@ -18,8 +18,10 @@ export const captureJobSchema = z.object({
   photoPath: z.string(),
   /** Null until the user chooses between one PDF and a PDF per page. */
   target: captureTargetSchema.nullable(),
-  /** The number of launches that found this job unfinished. */
-  resumeCount: z.int(),
+  /** Whether a launch has found the job unfinished. */
+  isResumed: z.boolean(),
+  /** How often processing the resumed job began and neither completed nor failed. */
+  interruptionCount: z.int(),
 });
 
 export type CaptureTarget = z.infer<typeof captureTargetSchema>;

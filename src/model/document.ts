@@ -34,8 +34,6 @@ export const documentRecordSchema = z.object({
   paperSize: settingsSchema.shape.paperSize,
   /** Identifies the content of the PDF. Every rebuild assigns a new one. */
   revisionId: z.uuid(),
-  /** The revision that was last transferred in a complete zip download. */
-  sentRevisionId: z.uuid().nullable(),
   pdfPath: z.string(),
   pdfBytes: z.int().positive(),
   /** Unsigned CRC-32 of the PDF, so that building the zip does not compute it again. */
@@ -54,6 +52,8 @@ export type DocumentRevision = Pick<DocumentRecord, 'id' | 'revisionId'>;
 export interface ScanDocument extends DocumentRecord {
   ocrStatus: OcrStatus;
   fullText: string;
+  /** The revision that was last transferred in a complete zip download. */
+  sentRevisionId?: string;
 }
 
 export function hasText(page: Pick<Page, 'text'>): boolean {
@@ -71,8 +71,8 @@ export function deriveDocument(record: DocumentRecord, isRecognizing = false): S
 }
 
 /** Whether the document was transferred and has not changed since. */
-export function isSent(record: DocumentRecord): boolean {
-  return record.sentRevisionId === record.revisionId;
+export function isSent({ sentRevisionId, revisionId }: ScanDocument): boolean {
+  return sentRevisionId === revisionId;
 }
 
 export function sumPdfBytes(records: readonly Pick<DocumentRecord, 'pdfBytes'>[]): number {

@@ -8,7 +8,7 @@ export const PAPER_SIZES = ['a4', 'letter'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'zh', 'ja', 'ko', 'hi'] as const;
 
-export const portSchema = z.int().min(MIN_PORT).max(MAX_PORT);
+const portSchema = z.int().min(MIN_PORT).max(MAX_PORT);
 
 export const settingsSchema = z.object({
   ocrScript: z.enum(['auto', ...OCR_SCRIPTS]),

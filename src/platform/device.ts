@@ -21,6 +21,8 @@ export interface DeviceInfo {
 export interface AppLifecycle {
   /** The 'inactive' state of iOS counts as foreground. */
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Starts JavaScript and the native modules again, like a new launch. */
+  reloadApp(): void;
 }
 
 /** Neither method rejects, and both are idempotent. */

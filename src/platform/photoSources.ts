@@ -13,6 +13,6 @@ export interface PhotoSources {
   launchScanner(maxCount: number): Promise<PhotoResult>;
   /** The system photo picker, which needs no permission. */
   launchPhotoPicker(maxCount: number): Promise<PhotoResult>;
-  /** The photos of a launch during which Android destroyed the app. Returns them once. */
+  /** The photos that an earlier launch did not import, as when Android destroyed the app. */
   takePendingPhotoUris(): Promise<string[]>;
 }

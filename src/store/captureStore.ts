@@ -5,17 +5,19 @@ import {
   type CaptureLauncher,
   type LauncherState,
 } from '../services/capture/captureLauncher';
-import {
-  createCaptureQueue,
-  type CaptureQueue,
-  type CaptureServices,
-} from '../services/capture/captureQueue';
+import { createCaptureQueue, type CaptureQueue } from '../services/capture/captureQueue';
+import type { DocumentServices } from '../services/documents/documentServices';
 
 export interface CaptureState extends LauncherState, CaptureQueue, CaptureLauncher {
   dismissBlocker: () => void;
+  /**
+   * Call when the interface mounts. If a picker is open then, Android has recreated the activity in
+   * the same process, and the picker never answers. A reload resets it and recovers its photos.
+   */
+  recoverAbandonedPicker: () => void;
 }
 
-export function createCaptureStore(services: CaptureServices): StoreApi<CaptureState> {
+export function createCaptureStore(services: DocumentServices): StoreApi<CaptureState> {
   const { appLifecycle, photoSources } = services.adapters;
 
   const store = createStore<CaptureState>((setState, getState) => {
@@ -27,6 +29,9 @@ export function createCaptureStore(services: CaptureServices): StoreApi<CaptureS
       isPickerOpen: false,
       blocker: null,
       dismissBlocker: () => setState({ blocker: null }),
+      recoverAbandonedPicker() {
+        if (getState().isPickerOpen) appLifecycle.reloadApp();
+      },
       ...queue,
       ...createCaptureLauncher(services, queue, { getState, setState }),
     };

@@ -47,6 +47,7 @@ export function createFakeAdapters() {
   return {
     appLifecycle: {
       onForegroundChange: foregroundChanges.subscribe,
+      reloadApp: jest.fn(),
       setForeground: foregroundChanges.emit,
     },
     clipboard: { copyText: jest.fn(async () => {}) },

@@ -35,6 +35,6 @@ export function createFakePhotoSources(disk: FakeDisk) {
     launchCamera: jest.fn(launchSource),
     launchScanner: jest.fn(launchSource),
     launchPhotoPicker: jest.fn(launchSource),
-    takePendingPhotoUris: jest.fn(async (): Promise<string[]> => []),
+    takePendingPhotoUris: jest.fn(async () => [...disk.temporaryFiles.keys()]),
   };
 }

@@ -17,7 +17,7 @@ async function requestRanges(app: ShareTestApp, ...ranges: string[]) {
   for (const range of ranges) await app.requestZipRange(range);
 }
 
-it.each<Scenario>([
+test.each<Scenario>([
   ['a whole GET', (app) => app.requestZip()],
   ['an open range from 0', (app) => requestRanges(app, '0-')],
   ['ranges in any order', (app) => requestRanges(app, '200-', '0-99', '100-199')],
@@ -54,7 +54,7 @@ it.each<Scenario>([
   expect(clearPrompt).toMatchObject({ kind: 'confirm', clientIp: DEFAULT_CLIENT_IP });
 });
 
-it.each<Scenario>([
+test.each<Scenario>([
   ['opening the page', (app) => app.server.sendRequest('/')],
   ['HEAD', (app) => app.requestZip({ method: 'HEAD' })],
   ['a one-byte probe', (app) => requestRanges(app, '0-0')],
@@ -101,7 +101,7 @@ it.each<Scenario>([
 });
 
 describe('two consecutive GETs', () => {
-  it('give identical bytes', async () => {
+  test('give identical bytes', async () => {
     const app = await startServing();
 
     const [first, second] = [await app.requestZip(), await app.requestZip()];
@@ -109,7 +109,7 @@ describe('two consecutive GETs', () => {
     expect(Buffer.compare(first.body, second.body)).toBe(0);
   });
 
-  it('open one prompt', async () => {
+  test('open one prompt', async () => {
     const app = await startServing();
     let promptCount = 0;
     app.shareStore.subscribe((state, previousState) => {
@@ -123,7 +123,7 @@ describe('two consecutive GETs', () => {
   });
 });
 
-it.each([
+test.each([
   ['0-0', false],
   ['-1', false],
   ['0-99', false],

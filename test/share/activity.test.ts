@@ -2,7 +2,7 @@ import { DEFAULT_CLIENT_IP } from '../fakes/fakeTransferServer';
 import { advanceTime, OTHER_CLIENT, startServing } from './shareTestApp';
 
 describe('the activity log', () => {
-  it('has one row for each client that opened the page, newest first', async () => {
+  test('has one row for each client that opened the page, newest first', async () => {
     const app = await startServing();
 
     await app.server.sendRequest('/');
@@ -15,7 +15,7 @@ describe('the activity log', () => {
     ]);
   });
 
-  it('updates the row of a download in place', async () => {
+  test('updates the row of a download in place', async () => {
     const app = await startServing();
     const download = await app.server.startDownload('/all.zip');
     const [{ id }] = app.getShare().activity;
@@ -39,7 +39,7 @@ describe('the activity log', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['two clients', OTHER_CLIENT],
     ['two simultaneous downloads from one address', { clientIp: DEFAULT_CLIENT_IP }],
   ])('logs the outcomes of %s separately', async (_name, secondClient) => {
@@ -56,7 +56,7 @@ describe('the activity log', () => {
     ]);
   });
 
-  it('reuses the row when a client downloads again', async () => {
+  test('reuses the row when a client downloads again', async () => {
     const app = await startServing();
     await app.requestZip();
 
@@ -65,7 +65,7 @@ describe('the activity log', () => {
     expect(app.getShare().downloads).toMatchObject([{ status: 'started', bytesSent: 0 }]);
   });
 
-  it('does not log an abort between the ranges of one download', async () => {
+  test('does not log an abort between the ranges of one download', async () => {
     const app = await startServing();
 
     await app.requestZipRange('0-99');
@@ -73,7 +73,7 @@ describe('the activity log', () => {
     expect(app.getShare().downloads).toMatchObject([{ status: 'started', bytesSent: 100 }]);
   });
 
-  it('has no row for a probe', async () => {
+  test('has no row for a probe', async () => {
     const app = await startServing();
 
     await app.requestZipRange('0-0');
@@ -82,7 +82,7 @@ describe('the activity log', () => {
     expect(app.getShare().activity).toEqual([]);
   });
 
-  it('names a single PDF', async () => {
+  test('names a single PDF', async () => {
     const app = await startServing();
     const { id } = app.getDocuments()[1];
 
@@ -93,7 +93,7 @@ describe('the activity log', () => {
     ]);
   });
 
-  it('keeps the newest 50 rows', async () => {
+  test('keeps the newest 50 rows', async () => {
     const app = await startServing();
 
     for (let index = 1; index <= 60; index++) await app.requestZip({ clientIp: `10.0.0.${index}` });
@@ -102,7 +102,7 @@ describe('the activity log', () => {
     expect(app.getShare().downloads[0].clientIp).toBe('10.0.0.11');
   });
 
-  it('is the only state that download progress changes', async () => {
+  test('is the only state that download progress changes', async () => {
     const app = await startServing();
     const download = await app.server.startDownload('/all.zip');
     const previousFields = new Map(Object.entries(app.getShare()));
@@ -117,7 +117,7 @@ describe('the activity log', () => {
 });
 
 describe('connection help', () => {
-  it.each([
+  test.each([
     [29_999, false],
     [30_000, true],
   ])('after %i ms without a request is visible: %s', async (durationMs, isVisible) => {
@@ -128,7 +128,7 @@ describe('connection help', () => {
     expect(app.getShare().isConnectionHelpVisible).toBe(isVisible);
   });
 
-  it.each(['/', '/all.zip'])('disappears at a request for %s', async (target) => {
+  test.each(['/', '/all.zip'])('disappears at a request for %s', async (target) => {
     const app = await startServing();
     await advanceTime(30_000);
 
@@ -137,7 +137,7 @@ describe('connection help', () => {
     expect(app.getShare().isConnectionHelpVisible).toBe(false);
   });
 
-  it('does not appear after a pause once a client has connected', async () => {
+  test('does not appear after a pause once a client has connected', async () => {
     const app = await startServing();
     await app.server.sendRequest('/');
     await app.setForeground(false);
@@ -148,7 +148,7 @@ describe('connection help', () => {
     expect(app.getShare().isConnectionHelpVisible).toBe(false);
   });
 
-  it('appears for a new address that no client has reached', async () => {
+  test('appears for a new address that no client has reached', async () => {
     const app = await startServing();
     await app.server.sendRequest('/');
     await app.setWifiAddress('10.0.0.7');

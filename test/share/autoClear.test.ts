@@ -18,7 +18,7 @@ function runDuringNextStop(app: ShareTestApp, action: () => unknown) {
   });
 }
 
-it('starts a 30-second countdown that names the client', async () => {
+test('starts a 30-second countdown that names the client', async () => {
   expect((await startCountdown()).getShare().clearPrompt).toEqual({
     kind: 'countdown',
     clientIp: DEFAULT_CLIENT_IP,
@@ -27,7 +27,7 @@ it('starts a 30-second countdown that names the client', async () => {
   });
 });
 
-it('serves every document until the countdown ends', async () => {
+test('serves every document until the countdown ends', async () => {
   const app = await startCountdown();
 
   await advanceTime(29_999);
@@ -36,7 +36,7 @@ it('serves every document until the countdown ends', async () => {
   expect(app.server.getAddress()).not.toBeNull();
 });
 
-it('clears when the countdown ends', async () => {
+test('clears when the countdown ends', async () => {
   const app = await startCountdown();
 
   await advanceTime(30_000);
@@ -44,7 +44,7 @@ it('clears when the countdown ends', async () => {
   expect(app.getDocuments()).toEqual([]);
 });
 
-it('clears at Stop', async () => {
+test('clears at Stop', async () => {
   const app = await startCountdown();
 
   await app.getShare().stopSharing();
@@ -52,7 +52,7 @@ it('clears at Stop', async () => {
   expect(app.getDocuments()).toEqual([]);
 });
 
-it.each<[string, (app: ShareTestApp) => unknown]>([
+test.each<[string, (app: ShareTestApp) => unknown]>([
   ['Keep', (app) => app.getShare().keepTransferred()],
   ['a new zip download', (app) => app.server.startDownload('/all.zip')],
   ['a download by another client', (app) => app.server.startDownload('/all.zip', OTHER_CLIENT)],
@@ -73,7 +73,7 @@ it.each<[string, (app: ShareTestApp) => unknown]>([
   expect(app.getDocuments()).toHaveLength(2);
 });
 
-it('is cancelled by a download that is reported only during Stop', async () => {
+test('is cancelled by a download that is reported only during Stop', async () => {
   const app = await startCountdown();
   runDuringNextStop(app, () => app.server.startDownload('/all.zip'));
 
@@ -82,7 +82,7 @@ it('is cancelled by a download that is reported only during Stop', async () => {
   expect(app.getDocuments()).toHaveLength(2);
 });
 
-it('continues when the page is opened', async () => {
+test('continues when the page is opened', async () => {
   const app = await startCountdown();
 
   await app.server.sendRequest('/');
@@ -90,7 +90,7 @@ it('continues when the page is opened', async () => {
   expect(app.getShare().clearPrompt?.kind).toBe('countdown');
 });
 
-it('starts again from 30 after the next complete download', async () => {
+test('starts again from 30 after the next complete download', async () => {
   const app = await startCountdown();
   await advanceTime(20_000);
 
@@ -99,7 +99,7 @@ it('starts again from 30 after the next complete download', async () => {
   expect(app.getShare().clearPrompt).toMatchObject({ remainingSeconds: 30 });
 });
 
-it('asks instead when the download completes as the app enters the background', async () => {
+test('asks instead when the download completes as the app enters the background', async () => {
   const app = await startServing(AUTO_CLEAR);
   runDuringNextStop(app, (await app.server.startDownload('/all.zip')).finish);
 

@@ -9,7 +9,7 @@ import {
 } from './shareTestApp';
 
 describe('Clear', () => {
-  it('deletes the documents and their files', async () => {
+  test('deletes the documents and their files', async () => {
     const app = await startServing();
     await app.requestZip();
 
@@ -19,7 +19,7 @@ describe('Clear', () => {
     expect([...app.disk.files.keys()].filter((path) => /\.(pdf|jpg)$/.test(path))).toEqual([]);
   });
 
-  it('ends the session when nothing is left', async () => {
+  test('ends the session when nothing is left', async () => {
     const app = await startServing();
     await app.requestZip();
 
@@ -29,7 +29,7 @@ describe('Clear', () => {
     expect(app.getResources()).toEqual(RELEASED_RESOURCES);
   });
 
-  it('does nothing without a prompt', async () => {
+  test('does nothing without a prompt', async () => {
     const app = await startServing();
 
     await app.clearTransferred();
@@ -37,7 +37,7 @@ describe('Clear', () => {
     expect(app.getDocuments()).toHaveLength(2);
   });
 
-  it('keeps, and goes on serving, what was scanned or changed during the download', async () => {
+  test('keeps, and goes on serving, what was scanned or changed during the download', async () => {
     const app = await startServing();
     const download = await app.server.startDownload('/all.zip');
     await app.scanDocument('Receipt');
@@ -51,7 +51,7 @@ describe('Clear', () => {
     expect(listZipNames((await app.requestZip()).body)).toEqual(['Lease.pdf', 'Scan 3.pdf']);
   });
 
-  it('deletes only the shared selection', async () => {
+  test('deletes only the shared selection', async () => {
     const app = await createShareTestApp();
     await app.startSharing([app.getDocuments()[0].id]);
     await app.requestZip();
@@ -61,7 +61,7 @@ describe('Clear', () => {
     expect(app.getTitles()).toEqual(['Scan 2']);
   });
 
-  it('ends the session only after the download of another client', async () => {
+  test('ends the session only after the download of another client', async () => {
     const app = await startServing();
     const otherDownload = await app.server.startDownload('/all.zip', OTHER_CLIENT);
     await app.requestZip();
@@ -73,7 +73,7 @@ describe('Clear', () => {
     expect(app.getShare()).toMatchObject({ state: 'stopped', clearPrompt: null });
   });
 
-  it('is still offered after Wi-Fi is lost', async () => {
+  test('is still offered after Wi-Fi is lost', async () => {
     const app = await startServing();
     await app.requestZip();
     await app.setWifiAddress(null);
@@ -83,7 +83,7 @@ describe('Clear', () => {
     expect(app.getDocuments()).toEqual([]);
   });
 
-  it('is offered although the transfer could not be recorded', async () => {
+  test('is offered although the transfer could not be recorded', async () => {
     const app = await startServing();
     app.batchStore.setState({ recordTransfer: () => Promise.reject(new Error('ENOSPC')) });
 
@@ -104,13 +104,13 @@ describe('a failed Clear', () => {
     return app;
   }
 
-  it('is reported while serving continues', async () => {
+  test('is reported while serving continues', async () => {
     const app = await failClear();
 
     expect(app.getShare()).toMatchObject({ state: 'serving', clearPrompt: { kind: 'failed' } });
   });
 
-  it('can be repeated', async () => {
+  test('can be repeated', async () => {
     const app = await failClear();
 
     await app.clearTransferred();
@@ -120,7 +120,7 @@ describe('a failed Clear', () => {
 });
 
 describe('Keep', () => {
-  it('closes the prompt and goes on serving', async () => {
+  test('closes the prompt and goes on serving', async () => {
     const app = await startServing();
     await app.requestZip();
 
@@ -129,7 +129,7 @@ describe('Keep', () => {
     expect(app.getShare()).toMatchObject({ state: 'serving', clearPrompt: null, fileCount: 2 });
   });
 
-  it('leaves the transfer recorded', async () => {
+  test('leaves the transfer recorded', async () => {
     const app = await startServing();
     await app.requestZip();
 
@@ -139,7 +139,7 @@ describe('Keep', () => {
     expect(app.getDocuments().map(isSent)).toEqual([true, true]);
   });
 
-  it('is the outcome of a prompt that gets no answer before Stop', async () => {
+  test('is the outcome of a prompt that gets no answer before Stop', async () => {
     const app = await startServing();
     await app.requestZip();
     await advanceTime(60_000);

@@ -14,7 +14,7 @@ describe.each([
   ['a server crash', 'serverCrashed', (app: ShareTestApp) => app.crashServer()],
   ['Stop', 'stopped', (app: ShareTestApp) => app.getShare().stopSharing()],
 ])('%s', (_cause, expectedPhase, interruptSharing) => {
-  it('stops the server and releases the screen', async () => {
+  test('stops the server and releases the screen', async () => {
     const app = await startServing();
 
     await interruptSharing(app);
@@ -23,7 +23,7 @@ describe.each([
     expect(app.getResources()).toMatchObject({ isListening: false, isScreenAwake: false });
   });
 
-  it('logs a download in flight as aborted', async () => {
+  test('logs a download in flight as aborted', async () => {
     const app = await startServing();
     (await app.server.startDownload('/all.zip')).advance(100);
 
@@ -34,7 +34,7 @@ describe.each([
 });
 
 describe('in the background', () => {
-  it('logs that sharing paused, once', async () => {
+  test('logs that sharing paused, once', async () => {
     const app = await startServing();
 
     await app.setForeground(false);
@@ -43,7 +43,7 @@ describe('in the background', () => {
     expect(app.getShare().activity).toMatchObject([{ kind: 'paused' }]);
   });
 
-  it('starts no server when Wi-Fi connects', async () => {
+  test('starts no server when Wi-Fi connects', async () => {
     const app = await startServing();
     await app.setWifiAddress(null);
     await app.setForeground(false);
@@ -55,7 +55,7 @@ describe('in the background', () => {
 });
 
 describe('resuming', () => {
-  it('keeps a fallback port although the configured one is free again', async () => {
+  test('keeps a fallback port although the configured one is free again', async () => {
     const app = await createShareTestApp();
     app.server.busyPorts.add(8080);
     await app.startSharing();
@@ -67,7 +67,7 @@ describe('resuming', () => {
     expect(app.server.getAddress()).toEqual({ ip: PHONE_IP, port: 8081 });
   });
 
-  it('lets the browser finish its download of the unchanged zip', async () => {
+  test('lets the browser finish its download of the unchanged zip', async () => {
     const app = await startServing();
     const { zipPath } = app.getShare();
     const download = await app.server.startDownload('/all.zip');
@@ -82,7 +82,7 @@ describe('resuming', () => {
     expect(app.getShare()).toMatchObject({ zipPath, clearPrompt: { kind: 'confirm' } });
   });
 
-  it('serves again when Wi-Fi returns', async () => {
+  test('serves again when Wi-Fi returns', async () => {
     const app = await startServing();
     await app.setWifiAddress(null);
 
@@ -91,7 +91,7 @@ describe('resuming', () => {
     expect(app.getResources()).toMatchObject({ isListening: true, isScreenAwake: true });
   });
 
-  it('serves the same zip on a retry after a crash', async () => {
+  test('serves the same zip on a retry after a crash', async () => {
     const app = await startServing();
     const { zipPath } = app.getShare();
     await app.crashServer();
@@ -103,17 +103,20 @@ describe('resuming', () => {
 });
 
 describe('the Wi-Fi address', () => {
-  it.each([true, false])('moves the server when it changes, signalled: %s', async (isSignalled) => {
-    const app = await startServing();
+  test.each([true, false])(
+    'moves the server when it changes, signalled: %s',
+    async (isSignalled) => {
+      const app = await startServing();
 
-    await app.setWifiAddress('10.0.0.7', { isSignalled });
-    await advanceTime(isSignalled ? 0 : 2000);
+      await app.setWifiAddress('10.0.0.7', { isSignalled });
+      await advanceTime(isSignalled ? 0 : 2000);
 
-    expect(app.server.getAddress()).toEqual({ ip: '10.0.0.7', port: 8080 });
-    expect(app.getShare().ip).toBe('10.0.0.7');
-  });
+      expect(app.server.getAddress()).toEqual({ ip: '10.0.0.7', port: 8080 });
+      expect(app.getShare().ip).toBe('10.0.0.7');
+    },
+  );
 
-  it('does not restart the server when it is unchanged', async () => {
+  test('does not restart the server when it is unchanged', async () => {
     const app = await startServing();
     const stop = jest.spyOn(app.server, 'stop');
 
@@ -125,7 +128,7 @@ describe('the Wi-Fi address', () => {
 });
 
 describe('leaving the screen', () => {
-  it.each<[string, (app: ShareTestApp) => unknown]>([
+  test.each<[string, (app: ShareTestApp) => unknown]>([
     ['serving', () => {}],
     ['checkingNetwork', (app) => app.getShare().startSharing()],
     ['empty', (app) => app.startSharing([])],
@@ -144,7 +147,7 @@ describe('leaving the screen', () => {
     expect(app.getResources()).toEqual(RELEASED_RESOURCES);
   });
 
-  it('cancels the zip in phase preparing', async () => {
+  test('cancels the zip in phase preparing', async () => {
     const app = await createShareTestApp();
     const start = jest.spyOn(app.server, 'start');
     const resumeBuild = app.suspendNextBuild();
@@ -156,7 +159,7 @@ describe('leaving the screen', () => {
     expect(app.getResources()).toEqual(RELEASED_RESOURCES);
   });
 
-  it('ignores later changes of the network, the app state and the batch', async () => {
+  test('ignores later changes of the network, the app state and the batch', async () => {
     const app = await startServing();
     await app.getShare().stopSharing();
 
@@ -170,7 +173,7 @@ describe('leaving the screen', () => {
 });
 
 describe('a new session', () => {
-  it('runs one server with one zip after rapid starts and stops', async () => {
+  test('runs one server with one zip after rapid starts and stops', async () => {
     const app = await startServing();
 
     for (let index = 0; index < 5; index++) {
@@ -183,7 +186,7 @@ describe('a new session', () => {
     expect(app.getResources()).toMatchObject({ isListening: true, zipCount: 1 });
   });
 
-  it('shows nothing of the previous session', async () => {
+  test('shows nothing of the previous session', async () => {
     const app = await startServing();
     await app.requestZip();
     await app.server.startDownload('/all.zip');
@@ -194,7 +197,7 @@ describe('a new session', () => {
   });
 });
 
-it('deletes at launch the zip that a terminated process left', async () => {
+test('deletes at launch the zip that a terminated process left', async () => {
   const { adapters } = await restartTestApp(await startServing());
 
   expect(await adapters.fileSystem.listDirectory('share')).toEqual([]);

@@ -84,7 +84,7 @@ beforeEach(async () => {
 
 afterEach(() => session.dispose());
 
-it('completes a download that resumes after a pause in the background', async () => {
+test('completes a download that resumes after a pause in the background', async () => {
   const { adapters, getShare, holdDownload } = session;
   const interruptedDownload = await holdDownload('/all.zip');
   adapters.appLifecycle.setForeground(false);
@@ -99,7 +99,7 @@ it('completes a download that resumes after a pause in the background', async ()
   expect(status).toBe(206);
 });
 
-it('switches to a rebuilt zip only after the download in flight', async () => {
+test('switches to a rebuilt zip only after the download in flight', async () => {
   const { addDocument, getShare, holdDownload } = session;
   const { zipPath } = getShare();
   const download = await holdDownload('/all.zip');
@@ -111,7 +111,7 @@ it('switches to a rebuilt zip only after the download in flight', async () => {
   expect(listZipNames(body)).toEqual(['Large.pdf']);
 });
 
-it('finishes the download of a PDF that Clear deletes meanwhile', async () => {
+test('finishes the download of a PDF that Clear deletes meanwhile', async () => {
   const { documentId, getShare, holdDownload } = session;
   await (await holdDownload('/all.zip')).finish();
   await waitUntil(() => getShare().clearPrompt !== null);

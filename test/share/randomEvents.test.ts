@@ -110,7 +110,7 @@ function watchDeletions(app: ShareTestApp, listener: (pdfKey: string) => void) {
   });
 }
 
-it('deletes only downloaded revisions and leaks nothing, in any order of events', async () => {
+test('deletes only downloaded revisions and leaks nothing, in any order of events', async () => {
   let deletionCount = 0;
   const stepLists = fc.array(stepArbitrary, { maxLength: 30, size: 'max' });
 

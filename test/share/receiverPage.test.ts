@@ -36,26 +36,26 @@ const getLinkTarget = (name: string) =>
 describe('the receiver page', () => {
   beforeEach(async () => page.setContent(await renderFiles(['Scan 1.pdf', 'Lease.pdf'])));
 
-  it('shows the batch title, the file count and the total size', async () => {
+  test('shows the batch title, the file count and the total size', async () => {
     expect(await page.getByRole('banner').innerText()).toMatch(
       /Scans, 8 January 2027\s+2 PDFs · 1.2 MB/,
     );
   });
 
-  it('links to the zip', async () => {
+  test('links to the zip', async () => {
     expect(await getLinkTarget('Download all (zip)')).toBe('/all.zip');
   });
 
-  it('links to a PDF by its name, page count and size', async () => {
+  test('links to a PDF by its name, page count and size', async () => {
     expect(await getLinkTarget('Lease.pdf 2 pages · 600 KB')).toBe('/doc/id-1.pdf');
   });
 
-  it('lists the newest PDF first', async () => {
+  test('lists the newest PDF first', async () => {
     expect(await page.locator('li .name').allTextContents()).toEqual(['Lease.pdf', 'Scan 1.pdf']);
   });
 });
 
-it.each(['<script>alert(1)</script>', '"; x="', "a\\b\n&amp; '", '$t(common.appName) {{count}}'])(
+test.each(['<script>alert(1)</script>', '"; x="', "a\\b\n&amp; '", '$t(common.appName) {{count}}'])(
   'shows the name %j as text',
   async (fileName) => {
     await page.setContent(await renderFiles([fileName]));
@@ -64,7 +64,7 @@ it.each(['<script>alert(1)</script>', '"; x="', "a\\b\n&amp; '", '$t(common.appN
   },
 );
 
-it('links from the 404 page to the receiver page', async () => {
+test('links from the 404 page to the receiver page', async () => {
   await page.setContent(renderNotFoundPage(i18n));
 
   expect(await getLinkTarget('See shared documents')).toBe('/');
@@ -76,21 +76,21 @@ describe.each([
 ])('%s', (_name, renderPage) => {
   beforeEach(async () => page.setContent(await renderPage()));
 
-  it('declares its language', async () => {
+  test('declares its language', async () => {
     expect(await page.locator('html').getAttribute('lang')).toBe('en-GB');
   });
 
-  it('has no script and loads no resource', async () => {
+  test('has no script and loads no resource', async () => {
     expect(await page.content()).not.toMatch(/<script|\bsrc=|url\(|@import|href="(https?:|\/\/)/);
   });
 
-  it.each(['100%', '200%'])('fits 320 px at a text size of %s', async (fontSize) => {
+  test.each(['100%', '200%'])('fits 320 px at a text size of %s', async (fontSize) => {
     await page.addStyleTag({ content: `html { font-size: ${fontSize}; }` });
 
     expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(320);
   });
 
-  it.each([
+  test.each([
     ['light', 'rgb(248, 250, 252)'],
     ['dark', 'rgb(15, 23, 42)'],
   ] as const)('follows a %s system theme', async (colorScheme, expectedColor) => {

@@ -4,13 +4,13 @@ import type { ShareTestApp } from './shareTestApp';
 const listServedNames = async (app: ShareTestApp) => listZipNames((await app.requestZip()).body);
 
 describe('the served zip', () => {
-  it('is named after the day', async () => {
+  test('is named after the day', async () => {
     const { headers } = await (await startServing()).requestZip();
 
     expect(headers['content-disposition']).toContain('"documents-2027-01-08.zip"');
   });
 
-  it('numbers equal titles', async () => {
+  test('numbers equal titles', async () => {
     const app = await createShareTestApp();
     for (const { id } of app.getDocuments()) await app.renameDocument(id, 'Receipt');
 
@@ -19,7 +19,7 @@ describe('the served zip', () => {
     expect(await listServedNames(app)).toEqual(['Receipt.pdf', 'Receipt (2).pdf']);
   });
 
-  it('holds only the selection, also after a further scan', async () => {
+  test('holds only the selection, also after a further scan', async () => {
     const app = await createShareTestApp();
     await app.startSharing([app.getDocuments()[1].id]);
 
@@ -28,7 +28,7 @@ describe('the served zip', () => {
     expect(await listServedNames(app)).toEqual(['Scan 2.pdf']);
   });
 
-  it('is built again when a new revision replaces a PDF during the first build', async () => {
+  test('is built again when a new revision replaces a PDF during the first build', async () => {
     const app = await createShareTestApp();
     const resumeBuild = app.suspendNextBuild();
     await app.startSharing();
@@ -39,7 +39,7 @@ describe('the served zip', () => {
     expect(await listServedNames(app)).toEqual(['Lease.pdf', 'Scan 2.pdf']);
   });
 
-  it('is not rebuilt when its documents are marked as sent', async () => {
+  test('is not rebuilt when its documents are marked as sent', async () => {
     const app = await startServing();
     const { zipPath } = app.getShare();
 
@@ -50,7 +50,7 @@ describe('the served zip', () => {
 });
 
 describe('when the batch changes while serving', () => {
-  it('replaces the zip', async () => {
+  test('replaces the zip', async () => {
     const app = await startServing();
 
     await app.scanDocument('Receipt');
@@ -59,7 +59,7 @@ describe('when the batch changes while serving', () => {
     expect(app.getResources().zipCount).toBe(1);
   });
 
-  it('keeps the phase and the port', async () => {
+  test('keeps the phase and the port', async () => {
     const app = await startServing();
     const { phase } = app.getShare();
 
@@ -69,7 +69,7 @@ describe('when the batch changes while serving', () => {
     expect(app.server.getAddress()?.port).toBe(8080);
   });
 
-  it('answers 404 for a deleted document', async () => {
+  test('answers 404 for a deleted document', async () => {
     const app = await startServing();
     const { id } = app.getDocuments()[0];
 
@@ -79,7 +79,7 @@ describe('when the batch changes while serving', () => {
     expect((await app.server.sendRequest(`/doc/${id}.pdf`)).status).toBe(404);
   });
 
-  it('lets a download in flight finish with its bytes, and switches afterwards', async () => {
+  test('lets a download in flight finish with its bytes, and switches afterwards', async () => {
     const app = await startServing();
     const download = await app.server.startDownload('/all.zip');
 
@@ -91,7 +91,7 @@ describe('when the batch changes while serving', () => {
     expect(await listServedNames(app)).toHaveLength(3);
   });
 
-  it('does not cut off a download that starts during the rebuild', async () => {
+  test('does not cut off a download that starts during the rebuild', async () => {
     const app = await startServing();
     const resumeBuild = app.suspendNextBuild();
     await app.scanDocument('Receipt');
@@ -102,7 +102,7 @@ describe('when the batch changes while serving', () => {
     expect(listZipNames(download.finish().body)).toHaveLength(2);
   });
 
-  it('combines the changes of 5 seconds into one restart', async () => {
+  test('combines the changes of 5 seconds into one restart', async () => {
     const app = await startServing();
     await app.scanDocument('First');
     const start = jest.spyOn(app.server, 'start');
@@ -115,7 +115,7 @@ describe('when the batch changes while serving', () => {
     expect(await listServedNames(app)).toHaveLength(5);
   });
 
-  it('deletes the old zip first if two do not fit', async () => {
+  test('deletes the old zip first if two do not fit', async () => {
     const app = await startServing();
     jest
       .spyOn(app.adapters.fileSystem, 'getFreeBytes')
@@ -126,7 +126,7 @@ describe('when the batch changes while serving', () => {
     expect(await listServedNames(app)).toEqual(['Lease.pdf', 'Scan 2.pdf']);
   });
 
-  it('falls back to another port if its port is taken during the restart', async () => {
+  test('falls back to another port if its port is taken during the restart', async () => {
     const app = await startServing();
     app.server.busyPorts.add(8080);
 

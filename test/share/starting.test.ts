@@ -5,7 +5,7 @@ const listPorts = (firstPort: number, count: number) =>
   Array.from({ length: count }, (_, index) => firstPort + index);
 
 describe('starting', () => {
-  it('checks the network, prepares the zip and then serves', async () => {
+  test('checks the network, prepares the zip and then serves', async () => {
     const app = await createShareTestApp();
     const phaseKinds = new Set<string>();
     app.shareStore.subscribe(({ phase }) => phaseKinds.add(phase.kind));
@@ -15,14 +15,14 @@ describe('starting', () => {
     expect([...phaseKinds]).toEqual(['idle', 'checkingNetwork', 'preparing', 'serving']);
   });
 
-  it('binds to the Wi-Fi address and the configured port', async () => {
+  test('binds to the Wi-Fi address and the configured port', async () => {
     const app = await startServing({ settings: { port: 9000 } });
 
     expect(app.server.getAddress()).toEqual({ ip: PHONE_IP, port: 9000 });
     expect(app.getShare()).toMatchObject({ state: 'serving', ip: PHONE_IP, port: 9000 });
   });
 
-  it('reports the file count, the total size and the zip', async () => {
+  test('reports the file count, the total size and the zip', async () => {
     const app = await startServing();
 
     const { fileCount, totalBytes, zipPath, zipBytes } = app.getShare();
@@ -30,7 +30,7 @@ describe('starting', () => {
     expect(app.disk.files.get(zipPath!)).toHaveLength(zipBytes);
   });
 
-  it('reports zip progress up to 1', async () => {
+  test('reports zip progress up to 1', async () => {
     const app = await createShareTestApp();
     const fractions = new Set<number>();
     app.shareStore.subscribe(({ zipProgress }) => fractions.add(zipProgress));
@@ -40,20 +40,20 @@ describe('starting', () => {
     expect([...fractions]).toEqual([0, expect.closeTo(0.5, 1), expect.closeTo(1, 1), 1]);
   });
 
-  it('keeps the screen awake while serving', async () => {
+  test('keeps the screen awake while serving', async () => {
     expect((await startServing()).getResources().isScreenAwake).toBe(true);
   });
 });
 
 describe('an empty batch', () => {
-  it('starts no server', async () => {
+  test('starts no server', async () => {
     const app = await startServing({ documentCount: 0 });
 
     expect(app.getShare().phase).toEqual({ kind: 'empty' });
     expect(app.server.getAddress()).toBeNull();
   });
 
-  it('is served once a queued scan finishes', async () => {
+  test('is served once a queued scan finishes', async () => {
     const app = await startServing({ documentCount: 0 });
 
     await app.scanDocument('Receipt');
@@ -70,14 +70,14 @@ describe('without Wi-Fi', () => {
     return app;
   }
 
-  it('starts no server and builds no zip', async () => {
+  test('starts no server and builds no zip', async () => {
     const app = await startWithoutWifi();
 
     expect(app.getShare()).toMatchObject({ state: 'noWifi', ip: null, fileCount: 2 });
     expect(app.getResources()).toMatchObject({ isListening: false, zipCount: 0 });
   });
 
-  it('serves after a retry that finds an address', async () => {
+  test('serves after a retry that finds an address', async () => {
     const app = await startWithoutWifi();
     await app.setWifiAddress(PHONE_IP, { isSignalled: false });
 
@@ -86,7 +86,7 @@ describe('without Wi-Fi', () => {
     expect(app.getShare().state).toBe('serving');
   });
 
-  it('finds Wi-Fi that is not the default network, as under a VPN or without internet', async () => {
+  test('finds Wi-Fi that is not the default network, as under a VPN or without internet', async () => {
     const app = await startWithoutWifi();
     await app.setWifiAddress(PHONE_IP, { isSignalled: false });
 
@@ -104,7 +104,7 @@ describe('port fallback', () => {
     return app;
   }
 
-  it.each([
+  test.each([
     [8080, 1, 8081],
     [8080, 10, 8090],
     [65533, 2, 65535],
@@ -114,7 +114,7 @@ describe('port fallback', () => {
     expect(app.getShare()).toMatchObject({ state: 'serving', port: expectedPort });
   });
 
-  it.each([
+  test.each([
     [8080, 11],
     [65533, 3],
   ])('from %i with %i busy fails', async (port, busyCount) => {
@@ -124,7 +124,7 @@ describe('port fallback', () => {
     expect(app.getResources()).toMatchObject({ isListening: false, isScreenAwake: false });
   });
 
-  it('serves after a retry that finds a free port', async () => {
+  test('serves after a retry that finds a free port', async () => {
     const app = await startWithBusyPorts(8080, 11);
     app.server.busyPorts.delete(8085);
 
@@ -135,7 +135,7 @@ describe('port fallback', () => {
 });
 
 describe('a zip that cannot be built', () => {
-  it('is refused before any write when space is short', async () => {
+  test('is refused before any write when space is short', async () => {
     const app = await createShareTestApp();
     app.disk.freeBytes = 1000;
     const openWriter = jest.spyOn(app.adapters.fileSystem, 'openWriter');
@@ -146,7 +146,7 @@ describe('a zip that cannot be built', () => {
     expect(openWriter).not.toHaveBeenCalled();
   });
 
-  it('is served after freeing exactly the missing bytes', async () => {
+  test('is served after freeing exactly the missing bytes', async () => {
     const app = await createShareTestApp();
     app.disk.freeBytes = 1000;
     await app.startSharing();
@@ -157,7 +157,7 @@ describe('a zip that cannot be built', () => {
     expect(app.getShare().state).toBe('serving');
   });
 
-  it('is attempted when free space is unknown', async () => {
+  test('is attempted when free space is unknown', async () => {
     const app = await createShareTestApp();
     app.disk.freeBytes = null;
 
@@ -166,7 +166,7 @@ describe('a zip that cannot be built', () => {
     expect(app.getShare().state).toBe('serving');
   });
 
-  it('is refused at 4 GiB', async () => {
+  test('is refused at 4 GiB', async () => {
     const app = await createShareTestApp();
     const documents = app.getDocuments().map((record) => ({ ...record, pdfBytes: 2 ** 31 - 1000 }));
     app.batchStore.setState({ documents });
@@ -176,9 +176,21 @@ describe('a zip that cannot be built', () => {
     expect(app.getShare().phase).toEqual({ kind: 'tooLarge' });
   });
 
-  it('leaves no partial file when a PDF is missing', async () => {
+  test.each([
+    ['missing', (files, path) => files.delete(path)],
+    ['truncated', (files, path) => files.set(path, new Uint8Array())],
+  ])('rebuilds a %s PDF from its pages', async (_, damageFile) => {
     const app = await createShareTestApp();
-    app.disk.files.delete(app.getDocuments()[1].pdfPath);
+    damageFile(app.disk.files, app.getDocuments()[1].pdfPath);
+
+    await app.startSharing();
+
+    expect(app.getShare().phase.kind).toBe('serving');
+  });
+
+  test('leaves no partial file when the PDFs cannot be read', async () => {
+    const app = await createShareTestApp();
+    jest.spyOn(app.adapters.fileSystem, 'openReader').mockRejectedValue(new Error('EIO'));
 
     await app.startSharing();
 
@@ -186,7 +198,7 @@ describe('a zip that cannot be built', () => {
     expect(app.getResources().zipCount).toBe(0);
   });
 
-  it('reports missing space when the disk fills during the build', async () => {
+  test('reports missing space when the disk fills during the build', async () => {
     const app = await createShareTestApp();
     jest.spyOn(app.adapters.fileSystem, 'openWriter').mockImplementation(() => {
       app.disk.freeBytes = 0;

@@ -38,7 +38,7 @@ function readOutputFiles(): [string, Buffer][] {
     .map((name) => [name.normalize('NFC'), fs.readFileSync(path.join(outputDirectory, name))]);
 }
 
-it.each([
+test.each([
   ['Info-ZIP', 'unzip -q all.zip -d output'],
   ['7-Zip', '7z x all.zip -ooutput'],
   ['zipfile in Python', 'python3 -m zipfile --extract all.zip output'],
@@ -54,7 +54,7 @@ it.each([
   expect(intactNames.sort()).toEqual(Object.keys(SIZES_BY_NAME).sort());
 });
 
-it.each([
+test.each([
   [2027, '2027-06-15 09:30:00'],
   [1970, '1980-01-01 00:00:00'],
   [2150, '2099-12-31 00:00:00'],

@@ -23,10 +23,6 @@ let faultPointCount = 0;
 async function runWithFault(mutation, fault, faultIndex) {
   const app = await restartTestApp(seededApp);
   const { terminated, getOperationCount } = injectFault(app.adapters, fault, faultIndex);
-  let wasQueued = false;
-  app.captureStore.subscribe(({ jobs, failures }) => {
-    wasQueued ||= jobs.some((job) => !failures[job.id]);
-  });
 
   const finished = mutation.run(app, app.batchStore.getState()).then(app.waitUntilIdle, () => {});
   await Promise.race([finished, terminated]);
@@ -36,10 +32,14 @@ async function runWithFault(mutation, fault, faultIndex) {
     await reopenedApp.captureStore.getState().chooseGrouping(mutation.grouping);
   await reopenedApp.waitUntilIdle();
 
+  const { launchCamera, launchScanner, launchPhotoPicker } = app.adapters.photoSources;
+  const wasPhotographed = [launchCamera, launchScanner, launchPhotoPicker].some(
+    ({ mock }) => mock.calls.length > 0,
+  );
   const wasShown = JSON.stringify(describeState(app)) !== JSON.stringify(describeState(seededApp));
   return {
     reopenedApp,
-    wasAcknowledged: wasQueued || wasShown,
+    wasAcknowledged: wasPhotographed || wasShown,
     operationCount: getOperationCount(),
   };
 }
@@ -60,11 +60,16 @@ describe.each(MUTATIONS)('$name', (mutation) => {
     const faultlessRun = await runWithFault(mutation, fault, Infinity);
     const stateAfter = describeState(faultlessRun.reopenedApp);
     expect(stateAfter).not.toEqual(stateBefore);
+    const statesAfter = [stateAfter];
+    const recovery = MUTATIONS.find(({ name }) => name === mutation.recoveredAs);
+    if (recovery) {
+      statesAfter.push(describeState((await runWithFault(recovery, fault, Infinity)).reopenedApp));
+    }
 
     for (let faultIndex = 0; faultIndex < faultlessRun.operationCount; faultIndex++) {
       const { reopenedApp, wasAcknowledged } = await runWithFault(mutation, fault, faultIndex);
 
-      const expectedStates = wasAcknowledged ? [stateAfter] : [stateBefore, stateAfter];
+      const expectedStates = wasAcknowledged ? statesAfter : [stateBefore, ...statesAfter];
       expect(expectedStates).toContainEqual(describeState(reopenedApp));
       await expectConsistentStorage(reopenedApp);
       faultPointCount++;

@@ -25,6 +25,8 @@ async function captureGroup(app: TestApp, source, grouping) {
 interface Mutation {
   name: string;
   run: (app: TestApp, batch: ReturnType<TestApp['batchStore']['getState']>) => Promise<unknown>;
+  /** The mutation whose result is also correct, if the photo was recovered without its job. */
+  recoveredAs?: string;
   /** The answer to give if the question is asked again after a restart. */
   grouping?: 'onePdf' | 'pdfPerPage';
 }
@@ -35,15 +37,16 @@ export const MUTATIONS: Mutation[] = [
   {
     name: 'add page',
     run: (app, { documents: [lease] }) =>
-      capturePhotos(app, 'camera', ['Lease fourth page'], {
+      capturePhotos(app, 'camera', ['Lease new page'], {
         kind: 'appendPage',
         documentId: lease.id,
       }),
   },
   {
     name: 'retake page',
+    recoveredAs: 'add page',
     run: (app, { documents: [lease] }) =>
-      capturePhotos(app, 'camera', ['Lease sharper page'], {
+      capturePhotos(app, 'camera', ['Lease new page'], {
         kind: 'replacePage',
         documentId: lease.id,
         pageId: lease.pages[1].id,

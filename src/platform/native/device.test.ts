@@ -29,7 +29,7 @@ jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: mockRejectingCall() }));
 
 describe('appLifecycle', () => {
-  it.each([
+  test.each([
     [['inactive', 'active'], []],
     [['inactive', 'background'], [false]],
     [
@@ -46,7 +46,7 @@ describe('appLifecycle', () => {
     expect(listener.mock.calls.flat()).toEqual(expectedValues);
   });
 
-  it('reports nothing after unsubscribe', () => {
+  test('reports nothing after unsubscribe', () => {
     const emitAppState = mockAppState();
     const listener = jest.fn();
     const unsubscribe = appLifecycle.onForegroundChange(listener);
@@ -58,7 +58,7 @@ describe('appLifecycle', () => {
   });
 });
 
-it.each([
+test.each([
   ['activate', activateKeepAwakeAsync],
   ['deactivate', deactivateKeepAwake],
 ] as const)('keepAwake.%s uses the one tag and never rejects', async (method, libraryFunction) => {
@@ -67,7 +67,7 @@ it.each([
   expect(libraryFunction).toHaveBeenCalledWith('share');
 });
 
-it.each([
+test.each([
   ['notifySuccess', haptics.notifySuccess, notificationAsync],
   ['notifySelection', haptics.notifySelection, selectionAsync],
   ['hideSplashScreen', systemUi.hideSplashScreen, hide],
@@ -78,7 +78,7 @@ it.each([
   expect(libraryFunction).toHaveBeenCalledTimes(1);
 });
 
-it('copies text to the clipboard', async () => {
+test('copies text to the clipboard', async () => {
   await clipboard.copyText('Invoice');
 
   expect(setStringAsync).toHaveBeenCalledWith('Invoice');
@@ -87,7 +87,7 @@ it('copies text to the clipboard', async () => {
 describe('applyAppearance', () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
 
-  it.each([
+  test.each([
     ['system', 'unspecified'],
     ['light', 'light'],
     ['dark', 'dark'],
@@ -97,7 +97,7 @@ describe('applyAppearance', () => {
     expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
   });
 
-  it("sets the root view's background", () => {
+  test("sets the root view's background", () => {
     systemUi.applyAppearance('dark', '#0F172A');
 
     expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#0F172A');

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -24,6 +25,7 @@ export const appLifecycle: AppLifecycle = {
     });
     return () => subscription.remove();
   },
+  reloadApp: () => void reloadAppAsync(),
 };
 
 export const clipboard: Clipboard = {

@@ -9,21 +9,21 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'hi-IN
 
 const deviceInfo = createNativeDeviceInfo();
 
-it('takes the version and the support address from the app config', () => {
+test('takes the version and the support address from the app config', () => {
   expect(deviceInfo).toMatchObject({
     appVersion: appConfig.version,
     supportAddress: appConfig.extra.supportAddress,
   });
 });
 
-it('names the system and its version', () => {
+test('names the system and its version', () => {
   expect(deviceInfo.systemVersion).toBe(Platform.select({ ios: 'iOS 17', android: 'Android 17' }));
 });
 
-it('reports a missing model name as unknown', () => {
+test('reports a missing model name as unknown', () => {
   expect(deviceInfo.modelName).toBe('unknown');
 });
 
-it("returns the system's locales", () => {
+test("returns the system's locales", () => {
   expect(deviceInfo.getLocales()).toEqual([{ languageTag: 'hi-IN' }]);
 });

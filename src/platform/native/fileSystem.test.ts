@@ -20,13 +20,13 @@ afterEach(() => {
 });
 
 describe('paths', () => {
-  it('resolves a percent-encoded URI inside the scan directory', () => {
+  test('resolves a percent-encoded URI inside the scan directory', () => {
     expect(fileSystem.resolveUri('a b/50%#.pdf')).toBe(
       'file:///mock/document/scans/a%20b/50%25%23.pdf',
     );
   });
 
-  it('resolves an absolute path without a scheme or percent-encoding', () => {
+  test('resolves an absolute path without a scheme or percent-encoding', () => {
     expect(fileSystem.resolveAbsolutePath('a b/50%#é.pdf')).toBe(
       '/mock/document/scans/a b/50%#é.pdf',
     );
@@ -34,20 +34,20 @@ describe('paths', () => {
 });
 
 describe('writeFile', () => {
-  it('creates the parent directories', async () => {
+  test('creates the parent directories', async () => {
     await fileSystem.writeFile('a/b/text.json', 'Łódź');
 
     expect(await fileSystem.readText('a/b/text.json')).toBe('Łódź');
   });
 
-  it('replaces a longer file', async () => {
+  test('replaces a longer file', async () => {
     await fileSystem.writeFile('file', Uint8Array.of(1, 2, 3));
     await fileSystem.writeFile('file', Uint8Array.of(9));
 
     expect(await fileSystem.readBytes('file')).toEqual(Uint8Array.of(9));
   });
 
-  it('rejects and closes the handle when the disk is full', async () => {
+  test('rejects and closes the handle when the disk is full', async () => {
     const close = jest.fn();
     const writeBytes = () => {
       throw new Error('ENOSPC');
@@ -62,14 +62,14 @@ describe('writeFile', () => {
 });
 
 describe('readers and writers', () => {
-  it.each(['readBytes', 'readText', 'openReader'] as const)(
+  test.each(['readBytes', 'readText', 'openReader'] as const)(
     '%s rejects for a missing file',
     async (method) => {
       await expect(fileSystem[method]('missing')).rejects.toThrow();
     },
   );
 
-  it('reads in chunks, then returns an empty array', async () => {
+  test('reads in chunks, then returns an empty array', async () => {
     await fileSystem.writeFile('file', Uint8Array.of(1, 2, 3));
     const reader = await fileSystem.openReader('file');
 
@@ -78,7 +78,7 @@ describe('readers and writers', () => {
     expect(chunks).toEqual([Uint8Array.of(1, 2), Uint8Array.of(3), Uint8Array.of()]);
   });
 
-  it('reads bytes that are appended after the end was reached', async () => {
+  test('reads bytes that are appended after the end was reached', async () => {
     const writer = await fileSystem.openWriter('logs/server.log');
     const reader = await fileSystem.openReader('logs/server.log');
     await reader.read(8);
@@ -88,7 +88,7 @@ describe('readers and writers', () => {
     expect(await reader.read(8)).toEqual(Uint8Array.of(7));
   });
 
-  it('truncates an existing file when a writer opens', async () => {
+  test('truncates an existing file when a writer opens', async () => {
     await fileSystem.writeFile('file', 'previous');
 
     await (await fileSystem.openWriter('file')).close();
@@ -98,20 +98,20 @@ describe('readers and writers', () => {
 });
 
 describe('listDirectory', () => {
-  it('returns the decoded names of files and directories', async () => {
+  test('returns the decoded names of files and directories', async () => {
     await fileSystem.writeFile('parent/a b.pdf', '');
     await fileSystem.writeFile('parent/child/c.pdf', '');
 
     expect((await fileSystem.listDirectory('parent')).sort()).toEqual(['a b.pdf', 'child']);
   });
 
-  it('returns no names for a missing directory', async () => {
+  test('returns no names for a missing directory', async () => {
     expect(await fileSystem.listDirectory('missing')).toEqual([]);
   });
 });
 
 describe('deletePath', () => {
-  it.each(['parent', 'parent/file'])('deletes %s', async (path) => {
+  test.each(['parent', 'parent/file'])('deletes %s', async (path) => {
     await fileSystem.writeFile('parent/file', 'text');
 
     await fileSystem.deletePath(path);
@@ -119,13 +119,13 @@ describe('deletePath', () => {
     expect(await fileSystem.listDirectory('parent')).toEqual([]);
   });
 
-  it('ignores a missing path', async () => {
+  test('ignores a missing path', async () => {
     await expect(fileSystem.deletePath('missing')).resolves.toBeUndefined();
   });
 });
 
 describe('importFile', () => {
-  it.each(TEMPORARY_URIS)('moves the temporary file %s', async (uri) => {
+  test.each(TEMPORARY_URIS)('moves the temporary file %s', async (uri) => {
     const source = createMockFile(uri, 'photo');
 
     await fileSystem.importFile(uri, 'queue/photo');
@@ -134,7 +134,7 @@ describe('importFile', () => {
     expect(source.exists).toBe(false);
   });
 
-  it.each(['content://media/picker/0/42', 'file:///storage/emulated/0/DCIM/photo.jpg'])(
+  test.each(['content://media/picker/0/42', 'file:///storage/emulated/0/DCIM/photo.jpg'])(
     'copies the original %s',
     async (uri) => {
       const source = createMockFile(uri, 'photo');
@@ -146,7 +146,7 @@ describe('importFile', () => {
     },
   );
 
-  it('replaces an existing target', async () => {
+  test('replaces an existing target', async () => {
     await fileSystem.writeFile('queue/photo', 'previous');
 
     await fileSystem.importFile(createMockFile(TEMPORARY_URIS[0], 'photo').uri, 'queue/photo');
@@ -154,7 +154,7 @@ describe('importFile', () => {
     expect(await fileSystem.readText('queue/photo')).toBe('photo');
   });
 
-  it('keeps the target when a completed move is repeated', async () => {
+  test('keeps the target when a completed move is repeated', async () => {
     const { uri } = createMockFile(TEMPORARY_URIS[0], 'photo');
     await fileSystem.importFile(uri, 'queue/photo');
 
@@ -165,7 +165,7 @@ describe('importFile', () => {
 });
 
 describe('deleteTemporaryFiles', () => {
-  it.each(TEMPORARY_URIS)('deletes %s', async (uri) => {
+  test.each(TEMPORARY_URIS)('deletes %s', async (uri) => {
     const file = createMockFile(uri);
 
     await fileSystem.deleteTemporaryFiles();
@@ -173,7 +173,7 @@ describe('deleteTemporaryFiles', () => {
     expect(file.exists).toBe(false);
   });
 
-  it.each([
+  test.each([
     'file:///mock/document/scans/pages/page.jpg',
     'file:///mock/document/unknown.jpg',
     'file:///mock/cache/ExponentAsset-b4eb097d35f44ed943676fd56f6bdc51.ttf',
@@ -185,7 +185,7 @@ describe('deleteTemporaryFiles', () => {
     expect(file.exists).toBe(true);
   });
 
-  it("clears expo-image's disk cache", async () => {
+  test("clears expo-image's disk cache", async () => {
     jest.mocked(Image.clearDiskCache).mockClear();
 
     await fileSystem.deleteTemporaryFiles();
@@ -194,7 +194,7 @@ describe('deleteTemporaryFiles', () => {
   });
 });
 
-it.each([500, 0, null])('reports free space of %s unchanged', async (freeBytes) => {
+test.each([500, 0, null])('reports free space of %s unchanged', async (freeBytes) => {
   jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(freeBytes as number);
 
   expect(await fileSystem.getFreeBytes()).toBe(freeBytes);

@@ -74,19 +74,19 @@ beforeEach(async () => {
   await fileSystem.writeFile(REQUEST.sourcePath, JPEG_BYTES);
 });
 
-it('moves the encoded file to outputPath', async () => {
+test('moves the encoded file to outputPath', async () => {
   await writeJpeg(REQUEST);
 
   expect(await fileSystem.readText(REQUEST.outputPath)).toBe('encoded');
 });
 
-it('encodes a JPEG at the requested quality', async () => {
+test('encodes a JPEG at the requested quality', async () => {
   await writeJpeg(REQUEST);
 
   expect(saveFile).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
 });
 
-it.each([
+test.each([
   ['shrinks to maxPixelCount', 3000, 4000, { width: 1500, height: 2000 }],
   ['shrinks to maxSideLength', 1000, 6000, { width: 500, height: 3000 }],
   ['shrinks a 192-megapixel photo', 12000, 16000, { width: 1500, height: 2000 }],
@@ -97,19 +97,19 @@ it.each([
   expect(await writeJpeg(REQUEST)).toEqual({ status: 'written', ...expectedSize });
 });
 
-it('rotates at full size without a sizeLimit', async () => {
+test('rotates at full size without a sizeLimit', async () => {
   const result = await writeJpeg({ ...REQUEST, sizeLimit: undefined, rotationDegrees: 90 });
 
   expect(result).toEqual({ status: 'written', width: 4000, height: 3000 });
 });
 
-it("keeps an ordinary photo out of expo-image's disk cache", async () => {
+test("keeps an ordinary photo out of expo-image's disk cache", async () => {
   await writeJpeg(REQUEST);
 
   expect(Image.loadAsync).not.toHaveBeenCalled();
 });
 
-it('never decodes a 48-megapixel photo at full size', async () => {
+test('never decodes a 48-megapixel photo at full size', async () => {
   setSourceSize(6000, 8000);
 
   await writeJpeg(REQUEST);
@@ -117,14 +117,14 @@ it('never decodes a 48-megapixel photo at full size', async () => {
   expect(decodeFile).not.toHaveBeenCalled();
 });
 
-it('bounds the decoding of a photo whose size cannot be read', async () => {
+test('bounds the decoding of a photo whose size cannot be read', async () => {
   jest.spyOn(ReactNativeImage, 'getSize').mockImplementation(() => Promise.reject(new Error()));
 
   expect(await writeJpeg(REQUEST)).toMatchObject({ status: 'written' });
   expect(decodeFile).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   ['missing', () => fileSystem.deletePath(REQUEST.sourcePath)],
   ['empty', () => fileSystem.writeFile(REQUEST.sourcePath, '')],
   ['truncated', () => fileSystem.writeFile(REQUEST.sourcePath, JPEG_BYTES.subarray(0, -2))],
@@ -135,7 +135,7 @@ it.each([
   expect(await writeJpeg(REQUEST)).toEqual({ status: 'unreadable' });
 });
 
-it.each([4000, 16000])('releases every native object for a side of %i pixels', async (length) => {
+test.each([4000, 16000])('releases every native object for a side of %i pixels', async (length) => {
   setSourceSize(length, length);
 
   await writeJpeg(REQUEST);
@@ -150,11 +150,11 @@ describe('when the disk is full', () => {
     });
   });
 
-  it('rejects', async () => {
+  test('rejects', async () => {
     await expect(writeJpeg(REQUEST)).rejects.toThrow('Writing image data');
   });
 
-  it('releases every native object', async () => {
+  test('releases every native object', async () => {
     await Promise.allSettled([writeJpeg(REQUEST)]);
 
     expect(unreleasedObjects.size).toBe(0);

@@ -18,17 +18,17 @@ describe.each([
   ['a WebP', createImage().webp()],
   ['a HEIF container', createImage().heif({ compression: 'av1' })],
 ])('%s', (_format, encoder) => {
-  it('is accepted when complete', async () => {
+  test('is accepted when complete', async () => {
     expect(isTruncatedImage(await encoder.toBuffer())).toBe(false);
   });
 
-  it('is accepted with trailing data, as in a motion photo', async () => {
+  test('is accepted with trailing data, as in a motion photo', async () => {
     const bytes = Buffer.concat([await encoder.toBuffer(), Buffer.alloc(500, 0xff)]);
 
     expect(isTruncatedImage(bytes)).toBe(false);
   });
 
-  it('is detected as truncated at every shorter length', async () => {
+  test('is detected as truncated at every shorter length', async () => {
     const bytes = await encoder.toBuffer();
 
     const acceptedLengths = [...bytes.keys()].filter(
@@ -39,19 +39,19 @@ describe.each([
   });
 });
 
-it("does not mistake an EXIF thumbnail's end marker for the JPEG's", async () => {
+test("does not mistake an EXIF thumbnail's end marker for the JPEG's", async () => {
   const thumbnailSegment = Buffer.from('ffe10008ffd8ffdaffd9', 'hex');
   const jpeg = insertAfterSignature(await createImage().jpeg().toBuffer(), thumbnailSegment);
 
   expect(isTruncatedImage(jpeg.subarray(0, -10))).toBe(true);
 });
 
-it.each([0x00, 0xff])('accepts padding of value %i between JPEG segments', async (value) => {
+test.each([0x00, 0xff])('accepts padding of value %i between JPEG segments', async (value) => {
   const jpeg = insertAfterSignature(await createImage().jpeg().toBuffer(), Buffer.alloc(3, value));
 
   expect(isTruncatedImage(jpeg)).toBe(false);
 });
 
-it('leaves an unknown format to the decoder', () => {
+test('leaves an unknown format to the decoder', () => {
   expect(isTruncatedImage(Buffer.from('This text file is not an image.'))).toBe(false);
 });

@@ -12,13 +12,13 @@ beforeEach(async () => {
   await keyValueStorage.writeValue('settings', '[]');
 });
 
-it('reads the stored values and omits a missing key', async () => {
+test('reads the stored values and omits a missing key', async () => {
   const values = await keyValueStorage.readValues(['batch', 'settings', 'missing']);
 
   expect(values).toStrictEqual({ batch: '{}', settings: '[]' });
 });
 
-it.each([
+test.each([
   [['batch'], ['settings']],
   [[], ['batch', 'settings']],
 ])('deletes only the keys %j', async (keys, expectedKeys) => {
@@ -27,13 +27,13 @@ it.each([
   expect(await keyValueStorage.listKeys()).toEqual(expectedKeys);
 });
 
-it('rejects a failed read instead of reporting missing values', async () => {
+test('rejects a failed read instead of reporting missing values', async () => {
   jest.mocked(AsyncStorage.multiGet).mockRejectedValueOnce(new Error('Row too big'));
 
   await expect(keyValueStorage.readValues(['batch'])).rejects.toThrow('Row too big');
 });
 
-it('rejects a failed write', async () => {
+test('rejects a failed write', async () => {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
   await expect(keyValueStorage.writeValue('batch', '{}')).rejects.toThrow('SQLITE_FULL');

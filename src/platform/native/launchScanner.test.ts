@@ -27,7 +27,7 @@ beforeEach(() => {
   jest.clearAllTimers();
 });
 
-it.each([
+test.each([
   [SUCCESS_RESPONSE, { status: 'captured', uris: URIS }],
   [{ status: 'cancel' }, { status: 'cancelled' }],
   [{ status: 'success', scannedImages: [] }, { status: 'cancelled' }],
@@ -37,7 +37,7 @@ it.each([
   expect(await launchScanner(10)).toEqual(expectedResult);
 });
 
-it('passes maxCount as the page limit', async () => {
+test('passes maxCount as the page limit', async () => {
   scanDocument.mockResolvedValue(SUCCESS_RESPONSE);
 
   await launchScanner(37);
@@ -45,13 +45,13 @@ it('passes maxCount as the page limit', async () => {
   expect(scanDocument.mock.lastCall[0].maxNumDocuments).toBe(37);
 });
 
-it('is unavailable when the scanner cannot start', async () => {
+test('is unavailable when the scanner cannot start', async () => {
   scanDocument.mockRejectedValue(new Error('Document scanning is not supported on this device'));
 
   expect(await launchScanner(10)).toEqual({ status: 'unavailable' });
 });
 
-it('leaves no timer or listener after a scan', async () => {
+test('leaves no timer or listener after a scan', async () => {
   scanDocument.mockResolvedValue(SUCCESS_RESPONSE);
   await launchScanner(10);
 
@@ -60,7 +60,7 @@ it('leaves no timer or listener after a scan', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-it('waits through a long scan for a result that arrives just after the app resumes', async () => {
+test('waits through a long scan for a result that arrives just after the app resumes', async () => {
   respondAfter(HOUR_MS + 1000);
   const result = launchScanner(10);
 
@@ -73,7 +73,7 @@ it('waits through a long scan for a result that arrives just after the app resum
 });
 
 // The iOS scanner is a view of the app itself, so there the app is active during a scan.
-it.each([
+test.each([
   ['stays active', []],
   ['becomes active again', ['background', 'active']],
 ] as const)('times out only on Android when the app %s without a result', async (_, states) => {

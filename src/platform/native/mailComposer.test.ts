@@ -13,7 +13,7 @@ beforeEach(() => jest.mocked(openURL).mockReset());
 describe('with the system composer', () => {
   beforeEach(() => (composeAsync as jest.Mock).mockResolvedValue({ status: 'cancelled' }));
 
-  it('opens the draft', async () => {
+  test('opens the draft', async () => {
     expect(await mailComposer.composeMail(DRAFT)).toBe('opened');
     expect(composeAsync).toHaveBeenLastCalledWith({
       recipients: [DRAFT.recipient],
@@ -22,7 +22,7 @@ describe('with the system composer', () => {
     });
   });
 
-  it('opens no link after the user discards the draft', async () => {
+  test('opens no link after the user discards the draft', async () => {
     await mailComposer.composeMail(DRAFT);
 
     expect(openURL).not.toHaveBeenCalled();
@@ -34,14 +34,14 @@ describe('without the system composer', () => {
     jest.mocked(composeAsync).mockRejectedValue(new Error('Mail services are not available'));
   });
 
-  it('opens an encoded mailto link', async () => {
+  test('opens an encoded mailto link', async () => {
     expect(await mailComposer.composeMail(DRAFT)).toBe('opened');
     expect(openURL).toHaveBeenCalledWith(
       'mailto:help@app.example?subject=Q%26A&body=Version%201%0D%0APixel%209',
     );
   });
 
-  it('is unavailable when no app handles the link', async () => {
+  test('is unavailable when no app handles the link', async () => {
     jest.mocked(openURL).mockRejectedValue(new Error('Unable to open URL'));
 
     expect(await mailComposer.composeMail(DRAFT)).toBe('unavailable');

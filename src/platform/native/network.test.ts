@@ -7,7 +7,7 @@ jest.mock('expo-network', () => ({
   getIpAddressAsync: jest.fn(),
 }));
 
-it.each([
+test.each([
   ['192.168.1.23', '192.168.1.23'],
   ['10.169.254.7', '10.169.254.7'],
   ['0.0.0.0', null],
@@ -19,13 +19,13 @@ it.each([
   expect(await network.getWifiAddress()).toBe(expectedAddress);
 });
 
-it('has no address when the query rejects', async () => {
+test('has no address when the query rejects', async () => {
   jest.mocked(getIpAddressAsync).mockRejectedValue(new Error('Wi-Fi information is unavailable'));
 
   expect(await network.getWifiAddress()).toBeNull();
 });
 
-it('signals a network state change', () => {
+test('signals a network state change', () => {
   const listener = jest.fn();
   network.onChange(listener);
   const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
@@ -35,7 +35,7 @@ it('signals a network state change', () => {
   expect(listener).toHaveBeenCalledWith();
 });
 
-it('removes the native listener on unsubscribe', () => {
+test('removes the native listener on unsubscribe', () => {
   const remove = jest.fn();
   jest.mocked(addNetworkStateListener).mockReturnValue({ remove });
   const unsubscribe = network.onChange(jest.fn());

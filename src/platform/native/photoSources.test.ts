@@ -24,13 +24,13 @@ describe.each([
   ['hasCameraPermission', picker.getCameraPermissionsAsync],
   ['requestCameraPermission', picker.requestCameraPermissionsAsync],
 ] as const)('%s', (method, libraryFunction) => {
-  it.each([true, false])('resolves with granted = %s', async (granted) => {
+  test.each([true, false])('resolves with granted = %s', async (granted) => {
     libraryFunction.mockResolvedValue({ granted });
 
     expect(await photoSources[method]()).toBe(granted);
   });
 
-  it('resolves with false when the library rejects', async () => {
+  test('resolves with false when the library rejects', async () => {
     libraryFunction.mockRejectedValue(new Error('Permissions module not found'));
 
     expect(await photoSources[method]()).toBe(false);
@@ -41,25 +41,25 @@ describe.each([
   ['launchCamera', picker.launchCameraAsync],
   ['launchPhotoPicker', picker.launchImageLibraryAsync],
 ] as const)('%s', (method, libraryFunction) => {
-  it('returns the URIs in order', async () => {
+  test('returns the URIs in order', async () => {
     libraryFunction.mockResolvedValue(PICKED_RESULT);
 
     expect(await photoSources[method](10)).toEqual({ status: 'captured', uris: URIS });
   });
 
-  it('reports a cancellation', async () => {
+  test('reports a cancellation', async () => {
     libraryFunction.mockResolvedValue(CANCELLED_RESULT);
 
     expect(await photoSources[method](10)).toEqual({ status: 'cancelled' });
   });
 
-  it('reports a rejection as unavailable', async () => {
+  test('reports a rejection as unavailable', async () => {
     libraryFunction.mockRejectedValue(new Error('Failed to resolve activity'));
 
     expect(await photoSources[method](10)).toEqual({ status: 'unavailable' });
   });
 
-  it('requests images at full quality', async () => {
+  test('requests images at full quality', async () => {
     await photoSources[method](10);
 
     expect(libraryFunction.mock.lastCall[0]).toMatchObject({ mediaTypes: ['images'], quality: 1 });
@@ -67,7 +67,7 @@ describe.each([
 });
 
 describe('the photo picker selection', () => {
-  it('is ordered and limited to maxCount', async () => {
+  test('is ordered and limited to maxCount', async () => {
     await photoSources.launchPhotoPicker(7);
 
     expect(picker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
@@ -77,7 +77,7 @@ describe('the photo picker selection', () => {
     });
   });
 
-  it("stays within the system picker's own limit", async () => {
+  test("stays within the system picker's own limit", async () => {
     await photoSources.launchPhotoPicker(2000);
 
     expect(picker.launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(
@@ -86,12 +86,12 @@ describe('the photo picker selection', () => {
   });
 });
 
-it('reports the scanner as unavailable when its native module is not linked', async () => {
+test('reports the scanner as unavailable when its native module is not linked', async () => {
   expect(await photoSources.launchScanner(10)).toEqual({ status: 'unavailable' });
 });
 
 describe('takePendingPhotoUris', () => {
-  it.each([
+  test.each([
     ['photos', PICKED_RESULT, URIS],
     ['no result', null, []],
     ['a cancellation', CANCELLED_RESULT, []],
@@ -102,7 +102,7 @@ describe('takePendingPhotoUris', () => {
     expect(await photoSources.takePendingPhotoUris()).toEqual(expectedUris);
   });
 
-  it('returns no URIs when the library rejects', async () => {
+  test('returns no URIs when the library rejects', async () => {
     picker.getPendingResultAsync.mockRejectedValue(new Error('Failed to read a file'));
 
     expect(await photoSources.takePendingPhotoUris()).toEqual([]);
@@ -121,13 +121,42 @@ describe('after Android destroyed the app during a stack scan', () => {
 
   afterEach(clearMockDisk);
 
-  it('returns the pages in the order that the scanner wrote them', async () => {
+  test('returns the pages in the order that the scanner wrote them', async () => {
     expect(await photoSources.takePendingPhotoUris()).toEqual(pageUris);
   });
 
-  it('omits a page that has been imported', async () => {
+  test('omits a page that has been imported', async () => {
     await fileSystem.importFile(pageUris[0], 'queue/photo');
 
     expect(await photoSources.takePendingPhotoUris()).toEqual([pageUris[1]]);
+  });
+});
+
+describe('with files that an earlier launch left', () => {
+  beforeEach(() => picker.getPendingResultAsync.mockResolvedValue(null));
+
+  afterEach(clearMockDisk);
+
+  test.each([
+    'file:///mock/cache/ImagePicker/photo.jpg',
+    'file:///mock/document/DOCUMENT_SCAN_0.jpg',
+  ])('returns %s', async (uri) => {
+    createMockFile(uri);
+
+    expect(await photoSources.takePendingPhotoUris()).toEqual([uri]);
+  });
+
+  test('omits the empty file of a cancelled camera', async () => {
+    createMockFile('file:///mock/cache/ImagePicker/camera.jpg', '');
+
+    expect(await photoSources.takePendingPhotoUris()).toEqual([]);
+  });
+
+  test("returns a pending result once, without the camera's own copy", async () => {
+    createMockFile('file:///mock/cache/ImagePicker/camera.jpg');
+    const { uri } = createMockFile('file:///mock/cache/ImagePicker/result.jpg');
+    picker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [{ uri }] });
+
+    expect(await photoSources.takePendingPhotoUris()).toEqual([uri]);
   });
 });

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import {
   getCameraPermissionsAsync,
   getPendingResultAsync,
@@ -12,7 +13,7 @@ import { Platform } from 'react-native';
 
 import type { PhotoResult, PhotoSources } from '../photoSources';
 import { launchScanner } from './launchScanner';
-import { listUnimportedScannerUris } from './temporaryFiles';
+import { listUnimportedPhotos } from './temporaryFiles';
 
 /** Quality 1 avoids a lossy encoding before our own. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -60,6 +61,11 @@ export const photoSources: PhotoSources = {
   async takePendingPhotoUris() {
     const result = await getPendingResultAsync().catch(() => null);
     const assets = result && 'assets' in result ? result.assets : null;
-    return assets?.map(({ uri }) => uri) ?? listUnimportedScannerUris();
+    const resultFiles = (assets ?? []).map(({ uri }) => new File(uri));
+    // The library leaves the camera's own file beside its byte-for-byte copy, and an empty file
+    // after a cancellation.
+    const knownSizes = [0, ...resultFiles.map(({ size }) => size)];
+    const otherFiles = listUnimportedPhotos().filter(({ size }) => !knownSizes.includes(size));
+    return [...otherFiles, ...resultFiles].map(({ uri }) => uri);
   },
 };

@@ -14,7 +14,7 @@ beforeEach(async () => {
   await fileSystem.writeFile('empty.jpg', '');
 });
 
-it.each([
+test.each([
   ['latin', 'Latin'],
   ['chinese', 'Chinese'],
   ['japanese', 'Japanese'],
@@ -29,17 +29,17 @@ it.each([
   );
 });
 
-it("resolves with ML Kit's result", async () => {
+test("resolves with ML Kit's result", async () => {
   expect(await recognizeText('page 1.jpg', 'latin')).toEqual(RESULT);
 });
 
-it('rejects when ML Kit rejects', async () => {
+test('rejects when ML Kit rejects', async () => {
   recognize.mockRejectedValue(new Error('Text recognition failed'));
 
   await expect(recognizeText('page 1.jpg', 'latin')).rejects.toThrow('Text recognition failed');
 });
 
-it.each(['missing.jpg', 'empty.jpg'])('rejects %s without calling ML Kit', async (imagePath) => {
+test.each(['missing.jpg', 'empty.jpg'])('rejects %s without calling ML Kit', async (imagePath) => {
   await expect(recognizeText(imagePath, 'latin')).rejects.toThrow('missing or empty');
   expect(recognize).not.toHaveBeenCalled();
 });

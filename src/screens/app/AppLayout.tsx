@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useAdapters, useStartupStore } from '../../hooks/useStores';
+import { useAdapters, useCaptureStore, useStartupStore } from '../../hooks/useStores';
 import { usePalette } from '../../theme/styles';
 import { AppThemeProvider } from './AppThemeProvider';
 import { CaptureBlockerDialog } from './CaptureBlockerDialog';
@@ -25,6 +25,9 @@ export function AppLayout(): ReactNode {
   const { t } = useTranslation();
   const { systemUi } = useAdapters();
   const { status, start } = useStartupStore((state) => state);
+  const recoverAbandonedPicker = useCaptureStore((state) => state.recoverAbandonedPicker);
+
+  useEffect(() => recoverAbandonedPicker(), [recoverAbandonedPicker]);
 
   useEffect(() => {
     if (status === 'loading') void start();

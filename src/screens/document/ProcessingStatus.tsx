@@ -7,7 +7,7 @@ import { FailedJobNotices } from '../../components/FailedJobNotices';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCaptureStore } from '../../hooks/useStores';
 import type { ScanDocument } from '../../model/document';
-import { isAppendingTo, listFailedJobs, listRunnableJobs } from '../../services/capture/queueState';
+import { isAppendingTo, listRunnableJobs } from '../../services/capture/queueState';
 import { boundedWidth, GUTTER, RADIUS } from '../../theme/metrics';
 import { createStylesHook, usePalette } from '../../theme/styles';
 
@@ -19,19 +19,13 @@ export function ProcessingStatus({ document }: { document: ScanDocument }): Reac
   const isAddingPage = useCaptureStore((state) =>
     listRunnableJobs(state).some((job) => isAppendingTo(job, document.id)),
   );
-  const hasFailedJob = useCaptureStore((state) =>
-    listFailedJobs(state).some(
-      ({ target }) => target?.kind !== 'newDocument' && target?.documentId === document.id,
-    ),
-  );
   const isProcessing = isAddingPage || document.ocrStatus === 'pending';
   const label = t(isAddingPage ? 'document.addingPage' : 'scan.stage.recognizing');
   useAnnouncement(isProcessing ? label : null);
 
-  if (!isProcessing && !hasFailedJob) return null;
   return (
     <View style={styles.container}>
-      {hasFailedJob && <FailedJobNotices />}
+      <FailedJobNotices documentId={document.id} />
       {isProcessing && (
         <View style={styles.indicator}>
           <ActivityIndicator color={palette.onPrimary} />
@@ -45,7 +39,14 @@ export function ProcessingStatus({ document }: { document: ScanDocument }): Reac
 }
 
 const useStyles = createStylesHook((palette) => ({
-  container: { ...boundedWidth, position: 'absolute', top: 0, gap: 8, padding: GUTTER },
+  container: {
+    ...boundedWidth,
+    position: 'absolute',
+    top: 0,
+    gap: 8,
+    padding: GUTTER,
+    pointerEvents: 'box-none',
+  },
   indicator: {
     flexDirection: 'row',
     alignItems: 'center',

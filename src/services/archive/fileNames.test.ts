@@ -7,7 +7,7 @@ function allocateFileNames(titles: string[]): string[] {
 }
 
 describe('createFileNameAllocator', () => {
-  it.each([
+  test.each([
     ['Scan 1', 'Scan 1.pdf'],
     ['a/b\\c:d*e?f"g<h>i|j', 'a_b_c_d_e_f_g_h_i_j.pdf'],
     ['line\nbreak\u0000\u007f', 'line_break__.pdf'],
@@ -30,7 +30,7 @@ describe('createFileNameAllocator', () => {
     expect(allocateFileNames([title])).toEqual([expectedFileName]);
   });
 
-  it.each([
+  test.each([
     [['Receipt', 'Receipt', 'Receipt'], 'Receipt (3).pdf'],
     [['Receipt', 'receipt'], 'receipt (2).pdf'],
     [['Receipt', 'Receipt (2)', 'Receipt'], 'Receipt (3).pdf'],
@@ -52,7 +52,7 @@ describe('createFileNameAllocator', () => {
     const titleLists = fc.array(fc.string({ unit: fragment, maxLength: 3 }), { size: 'medium' });
     const parameters = { seed: 20270108, numRuns: 100 };
 
-    it('gives names that stay distinct after case folding and normalisation', () => {
+    test('gives names that stay distinct after case folding and normalisation', () => {
       const property = fc.property(titleLists, (titles) => {
         const keys = allocateFileNames(titles).map((name) => name.normalize('NFD').toLowerCase());
         return new Set(keys).size === titles.length;
@@ -60,7 +60,7 @@ describe('createFileNameAllocator', () => {
       fc.assert(property, parameters);
     });
 
-    it('gives names that Windows, macOS and Linux accept', () => {
+    test('gives names that Windows, macOS and Linux accept', () => {
       const isPortable = (name: string) =>
         Buffer.byteLength(name) <= 255 &&
         name.endsWith('.pdf') &&
@@ -74,7 +74,7 @@ describe('createFileNameAllocator', () => {
 });
 
 describe('formatZipName', () => {
-  it.each([0, 23])('uses the local date at hour %i', (hour) => {
+  test.each([0, 23])('uses the local date at hour %i', (hour) => {
     expect(formatZipName(new Date(2027, 0, 8, hour))).toBe('documents-2027-01-08.zip');
   });
 });

@@ -4,13 +4,13 @@ import { estimateZipBytes } from './zipEntry';
 const LARGE_PDF_BYTES = 2_000_000;
 
 describe('writeZip', () => {
-  it('writes as many bytes as estimateZipBytes predicts', async () => {
+  test('writes as many bytes as estimateZipBytes predicts', async () => {
     const { entries, buildZip } = createZipFixture({ 'a.pdf': 65_535, '請求書.pdf': 300_000 });
 
     expect((await buildZip()).length).toBe(estimateZipBytes(entries));
   });
 
-  it('writes a large PDF in small steps and reports each', async () => {
+  test('writes a large PDF in small steps and reports each', async () => {
     const onProgress = jest.fn();
 
     const zip = await createZipFixture({ 'a.pdf': LARGE_PDF_BYTES }).buildZip({ onProgress });
@@ -21,7 +21,7 @@ describe('writeZip', () => {
     expect(offsets.at(-1)).toBe(zip.length);
   });
 
-  it('stops within a PDF when the signal aborts', async () => {
+  test('stops within a PDF when the signal aborts', async () => {
     const controller = new AbortController();
     const onProgress = jest.fn(() => controller.abort());
     const { buildZip } = createZipFixture({ 'a.pdf': LARGE_PDF_BYTES });
@@ -30,14 +30,17 @@ describe('writeZip', () => {
     expect(onProgress).toHaveBeenCalledTimes(1);
   });
 
-  it.each([99, 101])('rejects a PDF of %i bytes that was recorded with 100', async (byteCount) => {
-    const { fileSystem, entries, buildZip } = createZipFixture({ 'a.pdf': 100 });
-    await fileSystem.writeFile(entries[0].sourcePath, new Uint8Array(byteCount));
+  test.each([99, 101])(
+    'rejects a PDF of %i bytes that was recorded with 100',
+    async (byteCount) => {
+      const { fileSystem, entries, buildZip } = createZipFixture({ 'a.pdf': 100 });
+      await fileSystem.writeFile(entries[0].sourcePath, new Uint8Array(byteCount));
 
-    await expect(buildZip()).rejects.toThrow(`must have 100 bytes, read ${byteCount}`);
-  });
+      await expect(buildZip()).rejects.toThrow(`must have 100 bytes, read ${byteCount}`);
+    },
+  );
 
-  it('closes both files when a write fails', async () => {
+  test('closes both files when a write fails', async () => {
     const { fileSystem, buildZip } = createZipFixture({ 'a.pdf': 100 });
     const close = jest.fn();
     const write = () => Promise.reject(new Error('ENOSPC'));

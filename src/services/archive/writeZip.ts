@@ -13,13 +13,26 @@ interface ZipOptions {
   onProgress(bytesWritten: number): void;
 }
 
+export class DamagedSourceError extends Error {
+  constructor(
+    readonly entry: ZipEntry,
+    bytesRead: number,
+  ) {
+    super(
+      `sourcePath '${entry.sourcePath}' must have ${entry.sourceBytes} bytes, read ${bytesRead}`,
+    );
+  }
+}
+
 /** Rejects if the file's size is not `sourceBytes`, because its stored CRC-32 is then wrong too. */
 async function readChunks(
   fileSystem: FileSystem,
-  { sourcePath, sourceBytes }: ZipEntry,
+  entry: ZipEntry,
   consumeChunk: (chunk: Uint8Array) => Promise<void>,
 ): Promise<void> {
-  const reader = await fileSystem.openReader(sourcePath);
+  const reader = await fileSystem.openReader(entry.sourcePath).catch(() => {
+    throw new DamagedSourceError(entry, 0);
+  });
   let bytesRead = 0;
   try {
     let chunk = await reader.read(READ_CHUNK_BYTES);
@@ -31,9 +44,7 @@ async function readChunks(
   } finally {
     await reader.close();
   }
-  if (bytesRead !== sourceBytes) {
-    throw new Error(`sourcePath '${sourcePath}' must have ${sourceBytes} bytes, read ${bytesRead}`);
-  }
+  if (bytesRead !== entry.sourceBytes) throw new DamagedSourceError(entry, bytesRead);
 }
 
 function pushBlocks(input: ZipInputFile, chunk: Uint8Array): void {

@@ -83,20 +83,26 @@ describe('page limits', () => {
   });
 });
 
-test('a photo taken while Android had destroyed the app goes into the intended document', async () => {
-  const lease = await app.scanDocument('Lease first page');
-  const camera = suspendNextCall(photoSources, 'launchCamera');
-  void getCapture().capturePhotos('camera', { kind: 'appendPage', documentId: lease.id });
-  await camera.started;
-  const adapters = cloneStorage(app.adapters);
-  const pendingUri = adapters.photoSources.createTemporaryFile('Lease second page');
-  adapters.photoSources.takePendingPhotoUris.mockResolvedValueOnce([pendingUri]);
+test.each(['appendPage', 'replacePage'])(
+  'a photo for %s, taken while Android had destroyed the app, is added to its document',
+  async (kind) => {
+    const lease = await app.scanDocument('Lease first page');
+    const camera = suspendNextCall(photoSources, 'launchCamera');
+    void getCapture().capturePhotos('camera', {
+      kind,
+      documentId: lease.id,
+      pageId: lease.pages[0].id,
+    });
+    await camera.started;
+    const adapters = cloneStorage(app.adapters);
+    adapters.photoSources.createTemporaryFile('Lease second page');
 
-  const reopenedApp = await startTestApp(adapters);
-  await reopenedApp.waitUntilIdle();
+    const reopenedApp = await startTestApp(adapters);
+    await reopenedApp.waitUntilIdle();
 
-  expect(reopenedApp.getPageTexts()).toEqual([['Lease first page', 'Lease second page']]);
-});
+    expect(reopenedApp.getPageTexts()).toEqual([['Lease first page', 'Lease second page']]);
+  },
+);
 
 test('the file of an open camera survives the end of the queue', async () => {
   const ocr = suspendNextCall(app.adapters.textRecognizer, 'recognizeText');

@@ -7,9 +7,10 @@ import {
   MIN_FREE_BYTES_FOR_CAPTURE,
 } from '../../model/limits';
 import type { PhotoResult } from '../../platform/photoSources';
+import type { DocumentServices } from '../documents/documentServices';
 import type { StateAccess } from '../stateAccess';
 import type { StoredRecords } from '../storage/recordFormat';
-import type { CaptureQueue, CaptureServices } from './captureQueue';
+import type { CaptureQueue } from './captureQueue';
 import { isAppendingTo, type QueueState } from './queueState';
 
 export type CaptureSource = 'camera' | 'scanner' | 'photoPicker';
@@ -29,14 +30,21 @@ export interface LauncherState extends QueueState {
 export interface CaptureLauncher {
   /** Checks the limits, opens `source` and queues its photos. Does nothing while one is open. */
   capturePhotos(source: CaptureSource, target?: CaptureTarget): Promise<void>;
-  /** Continues the stored jobs, and queues the photos taken while Android had destroyed the app. */
+  /** Continues the stored jobs, and queues the photos that an earlier launch did not. */
   resumeCapture(records: StoredRecords): Promise<void>;
 }
 
 const NEW_DOCUMENT: CaptureTarget = { kind: 'newDocument' };
 
+/** Recovered files may predate `storedTarget`, so they never replace a page. */
+function getRecoveryTarget(photoCount: number, storedTarget: CaptureTarget): CaptureTarget {
+  // Only the camera adds to a document, and it returns one photo.
+  if (photoCount > 1 || storedTarget.kind === 'newDocument') return NEW_DOCUMENT;
+  return { kind: 'appendPage', documentId: storedTarget.documentId };
+}
+
 export function createCaptureLauncher(
-  { adapters, repository, recordStorage }: CaptureServices,
+  { adapters, repository, recordStorage }: DocumentServices,
   queue: CaptureQueue,
   { getState, setState }: StateAccess<LauncherState>,
 ): CaptureLauncher {
@@ -119,7 +127,7 @@ export function createCaptureLauncher(
         await queue.resumeJobs(jobs);
         const pendingUris = await photoSources.takePendingPhotoUris();
         const newUris = pendingUris.filter((uri) => !jobs.some((job) => job.sourceUri === uri));
-        await enqueuePhotos(newUris, captureTarget);
+        await enqueuePhotos(newUris, getRecoveryTarget(newUris.length, captureTarget));
       }),
   };
 }

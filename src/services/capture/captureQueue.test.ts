@@ -95,12 +95,11 @@ describe('a page for an existing document', () => {
     expect(document.pages.slice(0, 2)).toEqual(lease.pages);
   });
 
-  test('replaces the page that is retaken', async () => {
-    await app.capturePhoto('Lease sharper page', {
-      kind: 'replacePage',
-      documentId: lease.id,
-      pageId: lease.pages[0].id,
-    });
+  test('replaces the retaken page, also with a second retake behind the first', async () => {
+    const target = { kind: 'replacePage', documentId: lease.id, pageId: lease.pages[0].id };
+
+    await app.capturePhoto('Lease blurred page', target);
+    await app.capturePhoto('Lease sharper page', target);
     await app.waitUntilIdle();
 
     expect(app.getPageTexts()).toEqual([['Lease sharper page', 'Lease second page']]);
@@ -164,6 +163,20 @@ describe('a failed job', () => {
     },
   );
 
+  test('keeps its position in its document', async () => {
+    const ocr = suspendNextCall(app.adapters.textRecognizer, 'recognizeText');
+    const scan = app.scanDocument('First page', 'Second page', 'Third page');
+    await ocr.started;
+    jest.spyOn(app.adapters.imageProcessor, 'writeJpeg').mockRejectedValueOnce(new Error('ENOSPC'));
+    ocr.release();
+    await scan;
+
+    await getCapture().retryFailedJobs();
+    await app.waitUntilIdle();
+
+    expect(app.getPageTexts()).toEqual([['First page', 'Second page', 'Third page']]);
+  });
+
   test('leaves no file when it is discarded', async () => {
     await failCapture('openWriter');
 
@@ -173,16 +186,45 @@ describe('a failed job', () => {
   });
 });
 
-test('a job that three launches did not finish waits for a retry', async () => {
-  suspendNextCall(app.adapters.imageProcessor, 'writeJpeg');
-  await app.capturePhoto('A photo that exhausts memory');
+test('a photo that keeps crashing the app waits for a retry, and the others are saved', async () => {
+  function hangOnPhoto({ imageProcessor, fileSystem }) {
+    const { writeJpeg } = imageProcessor;
+    return new Promise((reportCrash) => {
+      imageProcessor.writeJpeg = async (request) =>
+        (await fileSystem.readText(request.sourcePath)).includes('Oversized page')
+          ? new Promise(reportCrash)
+          : writeJpeg(request);
+    });
+  }
+  let crashed = hangOnPhoto(app.adapters);
+  void app.scanDocument('First page', 'Oversized page', 'Third page');
+
   for (let launchIndex = 0; launchIndex < 3; launchIndex++) {
+    await crashed;
     const adapters = cloneStorage(app.adapters);
-    suspendNextCall(adapters.imageProcessor, 'writeJpeg');
+    crashed = hangOnPhoto(adapters);
     app = await startTestApp(adapters);
   }
-
-  app = await restartTestApp(app);
+  await app.waitUntilIdle();
 
   expect(Object.values(getCapture().failures)).toEqual(['interrupted']);
+  expect(app.getPageTexts()).toEqual([['First page', 'Third page']]);
+});
+
+describe('an unreadable photo', () => {
+  beforeEach(() => app.scanDocument(new Uint8Array()));
+
+  test('keeps its cause over many launches', async () => {
+    for (let launchIndex = 0; launchIndex < 4; launchIndex++) app = await restartTestApp(app);
+
+    expect(Object.values(getCapture().failures)).toEqual(['unreadableImage']);
+  });
+
+  test('does not prevent the deletion of temporary files', async () => {
+    app.adapters.photoSources.createTemporaryFile('A copy that the picker left');
+
+    await app.scanDocument('Invoice for paper');
+
+    expect(app.adapters.fileSystem.disk.temporaryFiles.size).toBe(0);
+  });
 });

@@ -4,22 +4,20 @@ import type { CaptureJob, CaptureTarget } from '../../model/captureJob';
 import { MAX_PAGES_PER_DOCUMENT } from '../../model/limits';
 import type { DocumentServices } from '../documents/documentServices';
 import type { StateAccess } from '../stateAccess';
-import type { RecordStorage } from '../storage/recordStorage';
 import {
   failJobs,
   listFailedJobs,
   listUngroupedJobs,
   removeJobs,
   upsertJobs,
-  type JobFailure,
   type QueueState,
 } from './queueState';
 import { createQueueWorker } from './queueWorker';
 
 const QUEUE_DIRECTORY = 'queue';
 
-/** Beyond this, a job waits for Retry, so that a photo that crashes the app cannot lock it up. */
-const MAX_RESUME_COUNT = 3;
+/** At this count, a job waits for Retry, so that a photo that crashes the app cannot lock it up. */
+const MAX_INTERRUPTION_COUNT = 2;
 
 export type Grouping = 'onePdf' | 'pdfPerPage';
 
@@ -30,16 +28,12 @@ export interface CaptureQueue {
   resumeJobs(jobs: readonly CaptureJob[]): Promise<void>;
   /** Gives a target to the jobs that have none. */
   chooseGrouping(grouping: Grouping): Promise<void>;
-  /** Without `failure`, these two act on every failed job. */
-  retryFailedJobs(failure?: JobFailure): Promise<void>;
-  discardFailedJobs(failure?: JobFailure): Promise<void>;
+  /** Without `jobIds`, these two act on every failed job. */
+  retryFailedJobs(jobIds?: readonly string[]): Promise<void>;
+  discardFailedJobs(jobIds?: readonly string[]): Promise<void>;
   /** Processes the runnable jobs in the background, and then deletes temporary files. */
   processJobs(): void;
   waitUntilIdle(): Promise<void>;
-}
-
-export interface CaptureServices extends DocumentServices {
-  recordStorage: RecordStorage;
 }
 
 function getFileExtension(uri: string): string {
@@ -47,7 +41,7 @@ function getFileExtension(uri: string): string {
 }
 
 export function createCaptureQueue(
-  services: CaptureServices,
+  services: DocumentServices,
   { getState, setState }: StateAccess<QueueState>,
 ): CaptureQueue {
   const { adapters, recordStorage } = services;
@@ -82,8 +76,13 @@ export function createCaptureQueue(
       sourceUri,
       photoPath: `${QUEUE_DIRECTORY}/${id}${getFileExtension(sourceUri)}`,
       target,
-      resumeCount: 0,
+      isResumed: false,
+      interruptionCount: 0,
     };
+  }
+
+  function selectFailedJobs(jobIds?: readonly string[]): CaptureJob[] {
+    return listFailedJobs(getState()).filter(({ id }) => jobIds?.includes(id) ?? true);
   }
 
   function groupIntoDocuments(jobs: CaptureJob[]): CaptureJob[] {
@@ -100,15 +99,14 @@ export function createCaptureQueue(
 
     enqueuePhotos: (uris, target) => submitJobs(() => uris.map((uri) => createJob(uri, target))),
 
-    resumeJobs(jobs) {
-      nextSequenceNumber = Math.max(0, ...jobs.map((job) => job.sequenceNumber)) + 1;
-      const suspectJobs = jobs.filter((job) => job.resumeCount >= MAX_RESUME_COUNT);
-      setState(failJobs(getState(), suspectJobs, 'interrupted'));
-      return submitJobs(() =>
-        jobs
-          .filter((job) => job.resumeCount < MAX_RESUME_COUNT)
-          .map((job) => ({ ...job, resumeCount: job.resumeCount + 1 })),
+    resumeJobs(storedJobs) {
+      nextSequenceNumber = (storedJobs.at(-1)?.sequenceNumber ?? 0) + 1;
+      const suspectJobs = storedJobs.filter(
+        (job) => job.interruptionCount >= MAX_INTERRUPTION_COUNT,
       );
+      setState(failJobs(getState(), suspectJobs, 'interrupted'));
+      const jobs = storedJobs.filter((job) => job.interruptionCount < MAX_INTERRUPTION_COUNT);
+      return submitJobs(() => jobs.map((job) => ({ ...job, isResumed: true })));
     },
 
     chooseGrouping: (grouping) =>
@@ -119,11 +117,11 @@ export function createCaptureQueue(
           : jobs.map((job) => ({ ...job, target: { kind: 'newDocument' } }));
       }),
 
-    retryFailedJobs: (failure) => submitJobs(() => listFailedJobs(getState(), failure)),
+    retryFailedJobs: (jobIds) => submitJobs(() => selectFailedJobs(jobIds)),
 
-    discardFailedJobs: (failure) =>
+    discardFailedJobs: (jobIds) =>
       mutex.runExclusive(async () => {
-        const deletedJobs = listFailedJobs(getState(), failure);
+        const deletedJobs = selectFailedJobs(jobIds);
         await recordStorage.commitChange({ deletedJobs });
         setState(removeJobs(getState(), deletedJobs));
         worker.start();

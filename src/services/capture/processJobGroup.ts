@@ -16,7 +16,7 @@ export interface JobListener {
   onJobStarted(job: CaptureJob): void;
   onProgress(update: Partial<QueueProgress>): void;
   onJobsCompleted(jobs: CaptureJob[]): void;
-  onJobsFailed(jobs: CaptureJob[], failure: JobFailure): void;
+  onJobFailed(job: CaptureJob, failure: JobFailure): void;
 }
 
 /** Pages whose target was deleted or is full become a new document, so that none is lost. */
@@ -30,9 +30,11 @@ function assignPages(
   const document = findDocument(contents, documentId);
 
   if (target.kind === 'replacePage' && document?.pages.some(({ id }) => id === target.pageId)) {
+    // The id stays, so that another retake in the queue still finds the page.
+    const replacements = pages.map((page) => ({ ...page, id: target.pageId }));
     return {
       ...document,
-      pages: document.pages.flatMap((page) => (page.id === target.pageId ? pages : page)),
+      pages: document.pages.flatMap((page) => (page.id === target.pageId ? replacements : page)),
     };
   }
   if (document && document.pages.length + pages.length <= MAX_PAGES_PER_DOCUMENT) {
@@ -47,7 +49,7 @@ function assignPages(
   });
 }
 
-/** Turns the group's photos into pages and commits them. Reports every job as completed or failed. */
+/** Turns the group's photos into pages and commits them. Rejects if writing fails. */
 export function processJobGroup(
   services: DocumentServices,
   group: JobGroup,
@@ -62,7 +64,7 @@ export function processJobGroup(
   async function processJob(draft: FileDraft, job: CaptureJob): Promise<void> {
     const pageCount = countPages(repository.getContents().documents) + pages.length;
     if (target.kind !== 'replacePage' && pageCount >= MAX_PAGES_PER_BATCH) {
-      listener.onJobsFailed([job], 'batchFull');
+      listener.onJobFailed(job, 'batchFull');
       return;
     }
     listener.onJobStarted(job);
@@ -71,24 +73,18 @@ export function processJobGroup(
       pages.push(await pageProcessor.createPage(draft, job.photoPath, showThumbnail));
       completedJobs.push(job);
     } catch (error) {
-      listener.onJobsFailed(
-        [job],
-        error instanceof UnreadableImageError ? 'unreadableImage' : 'saveFailed',
-      );
+      if (!(error instanceof UnreadableImageError)) throw error;
+      listener.onJobFailed(job, 'unreadableImage');
     }
   }
 
   async function commitPages(): Promise<void> {
     listener.onProgress({ stage: 'creatingPdf' });
-    try {
-      await repository.updateBatch(async (contents, draft) => {
-        const content = assignPages(services, contents, firstJob, pages);
-        return { savedDocuments: [await buildRevision(adapters, draft, content)], completedJobs };
-      });
-      listener.onJobsCompleted(completedJobs);
-    } catch {
-      listener.onJobsFailed(completedJobs, 'saveFailed');
-    }
+    await repository.updateBatch(async (contents, draft) => {
+      const content = assignPages(services, contents, firstJob, pages);
+      return { savedDocuments: [await buildRevision(adapters, draft, content)], completedJobs };
+    });
+    listener.onJobsCompleted(completedJobs);
   }
 
   function processGroup(): Promise<void> {

@@ -31,9 +31,8 @@ export function listRunnableJobs({ jobs, failures }: QueueState): RunnableJob[] 
   return jobs.filter((job): job is RunnableJob => job.target !== null && !failures[job.id]);
 }
 
-/** Without `failure`, lists every failed job. */
-export function listFailedJobs({ jobs, failures }: QueueState, failure?: JobFailure): CaptureJob[] {
-  return jobs.filter((job) => (failure ? failures[job.id] === failure : failures[job.id]));
+export function listFailedJobs({ jobs, failures }: QueueState): CaptureJob[] {
+  return jobs.filter((job) => failures[job.id]);
 }
 
 /** The jobs that wait for the choice between one PDF and a PDF per page. */
@@ -49,7 +48,8 @@ export function selectNextGroup(state: QueueState): JobGroup | null {
   const [first, ...others] = listRunnableJobs(state);
   if (!first) return null;
   const { target } = first;
-  if (target.kind !== 'appendPage') return [first];
+  // Resumed jobs are committed one by one, which isolates a photo that crashes the app.
+  if (target.kind !== 'appendPage' || first.isResumed) return [first];
   const siblings = others.filter((job) => isAppendingTo(job, target.documentId));
   return [first, ...siblings.slice(0, MAX_PAGES_PER_DOCUMENT - 1)];
 }

@@ -19,7 +19,6 @@ export function createDocumentContent(
     ...fields,
     title: formatDefaultTitle(fields.scanNumber),
     titleSource: 'default',
-    sentRevisionId: null,
   };
 }
 

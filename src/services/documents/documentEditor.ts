@@ -12,6 +12,8 @@ export interface DocumentEditor {
   applySuggestedTitle(documentId: string, title: string): Promise<void>;
   /** Moves all pages, in scan order, into the oldest of the documents. */
   mergeDocuments(documentIds: readonly string[]): Promise<void>;
+  /** Rebuilds a damaged PDF from its pages, at most once for each document in one launch. */
+  repairPdf(pdfPath: string): Promise<void>;
   deleteDocuments(documentIds: readonly string[]): Promise<void>;
   /** Deletes the documents that are still at the given revisions. */
   deleteRevisions(revisions: readonly DocumentRevision[]): Promise<void>;
@@ -28,6 +30,8 @@ function filterByRevision(
 }
 
 export function createDocumentEditor({ adapters, repository }: DocumentServices): DocumentEditor {
+  const repairedDocumentIds = new Set<string>();
+
   async function setTitle(
     documentId: string,
     input: string,
@@ -68,6 +72,15 @@ export function createDocumentEditor({ adapters, repository }: DocumentServices)
           savedDocuments: [await buildRevision(adapters, draft, { ...oldest, pages })],
           deletedDocumentIds: others.map(({ id }) => id),
         };
+      }),
+
+    repairPdf: (pdfPath) =>
+      repository.updateBatch(async ({ documents }, draft) => {
+        const document = documents.find((candidate) => candidate.pdfPath === pdfPath);
+        if (!document || repairedDocumentIds.has(document.id)) return null;
+        const repaired = await buildRevision(adapters, draft, document);
+        repairedDocumentIds.add(document.id);
+        return { savedDocuments: [repaired] };
       }),
 
     deleteDocuments: (documentIds) =>

@@ -54,14 +54,17 @@ export function createPageEditor({
     processPage: (draft: FileDraft, page: Page) => Promise<PageContent | null>,
   ): Promise<boolean> {
     async function reprocess(draft: FileDraft): Promise<boolean> {
-      const resultsById = new Map<string, PageContent>();
+      // By image, so that a result does not overwrite a page that was retaken meanwhile.
+      const resultsByImagePath = new Map<string, PageContent>();
       for (const page of getPages(documentId)) {
         const isDeleted = !getPages(documentId).some(({ id }) => id === page.id);
         const result = isDeleted ? null : await processPage(draft, page);
-        if (result) resultsById.set(page.id, result);
+        if (result) resultsByImagePath.set(page.imagePath, result);
       }
-      if (resultsById.size === 0) return false;
-      await editPages(documentId, (pages) => pages.map((page) => resultsById.get(page.id) ?? page));
+      if (resultsByImagePath.size === 0) return false;
+      await editPages(documentId, (pages) =>
+        pages.map((page) => resultsByImagePath.get(page.imagePath) ?? page),
+      );
       return true;
     }
 

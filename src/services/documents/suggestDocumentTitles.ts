@@ -26,9 +26,13 @@ export interface TitleProposal {
 export async function proposeTitles(
   adapters: Pick<Adapters, 'fileSystem' | 'deviceInfo'>,
   documents: readonly ScanDocument[],
+  { signal, onProgress }: { signal?: AbortSignal; onProgress?: (fraction: number) => void } = {},
 ): Promise<TitleProposal[]> {
   const proposals: TitleProposal[] = [];
-  for (const document of documents.filter(({ titleSource }) => titleSource !== 'typed')) {
+  const candidates = documents.filter(({ titleSource }) => titleSource !== 'typed');
+  for (const [index, document] of candidates.entries()) {
+    if (signal?.aborted) break;
+    onProgress?.(index / candidates.length);
     const [title] = await suggestDocumentTitles(adapters, document);
     if (title && title !== document.title) proposals.push({ document, title });
     await yieldToEventLoop();

@@ -1,7 +1,7 @@
 import { formatHeading } from './headingText';
 
 describe('formatHeading', () => {
-  it.each([
+  test.each([
     ['Northwind Supplies Ltd.', 'Northwind Supplies Ltd'],
     ['Invoice No. 2027-014', 'Invoice No. 2027-014'],
     ['*** CAFÉ MÜLLER ***', 'Café Müller'],
@@ -15,7 +15,7 @@ describe('formatHeading', () => {
     expect(formatHeading(text)).toBe(expectedHeading);
   });
 
-  it.each([
+  test.each([
     ['the rest of a sentence', 'and the remaining balance'],
     ['a sentence', 'Please keep your receipt.'],
     ['a Japanese sentence', '一覧表の通りである。'],

@@ -1,5 +1,6 @@
 import type { Frame, LineLayout, Size, TextBlock } from '../../model/textBlock';
 import { normalizeTitle } from '../../model/title';
+import { getMedian } from '../getMedian';
 
 export interface PageLine {
   text: string;
@@ -59,8 +60,4 @@ function measureCharacter(line: LineLayout, lineFrame: Frame): Size {
     width: words.reduce((total, { frame }) => total + frame.width, 0) / Math.max(1, columnCount),
     height: getMedian(words.map(({ frame }) => frame.height)),
   };
-}
-
-function getMedian(values: number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
 }

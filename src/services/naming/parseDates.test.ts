@@ -7,7 +7,7 @@ function listIsoDates(line: string, locale = 'en-GB'): string[] {
 }
 
 describe('parseDates', () => {
-  it.each([
+  test.each([
     '5 February 2026',
     'Date: Feb 5th, 2026',
     '05-Feb-26',
@@ -33,7 +33,7 @@ describe('parseDates', () => {
     expect(listIsoDates(line)).toEqual(['2026-02-05']);
   });
 
-  it.each([
+  test.each([
     ['05/01/2026', 'en-US', '2026-05-01'],
     ['05/01/2026', 'en', '2026-05-01'],
     ['05/01/2026', 'en-GB', '2026-01-05'],
@@ -49,7 +49,7 @@ describe('parseDates', () => {
     expect(listIsoDates(line, locale)).toEqual([expectedDate]);
   });
 
-  it.each([
+  test.each([
     'January 2026',
     '5 January',
     'today, 2026',
@@ -63,7 +63,7 @@ describe('parseDates', () => {
     expect(listIsoDates(line)).toEqual([]);
   });
 
-  it('does not load chrono on import', () => {
+  test('does not load chrono on import', () => {
     const loadChrono = jest.fn(() => ({}));
     jest.isolateModules(() => {
       jest.doMock('chrono-node/en', loadChrono);

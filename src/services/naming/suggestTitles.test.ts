@@ -36,7 +36,7 @@ function suggestForPage(...specs: BlockSpec[]): string[] {
 const createHeading = (text: string, fontSize = 36) => ({ text, fontSize });
 
 describe('suggestTitles', () => {
-  it.each<[string, BlockSpec[], string[]]>([
+  test.each<[string, BlockSpec[], string[]]>([
     ['a heading', ['Northwind'], ['Northwind']],
     ['a date', ['05/01/2027'], ['2027-01-05']],
     ['a date in words', ['5 January 2027'], ['2027-01-05']],
@@ -52,14 +52,14 @@ describe('suggestTitles', () => {
     expect(suggestForPage(...specs)).toEqual(expectedTitles);
   });
 
-  it.each([
+  test.each([
     ['no text', []],
     ['misread text', ['Olbe', 'A BE EX FT', 'aa: af gd']],
   ])('offers nothing for %s', (_description, texts) => {
     expect(suggestTitles(texts.map(createBlock), CONTEXT)).toEqual([]);
   });
 
-  it('omits a combination that is too long for a title', () => {
+  test('omits a combination that is too long for a title', () => {
     const headings = ['A', 'E'].map((letter) => createHeading(letter.padEnd(60, 'n')));
 
     expect(suggestForPage(...headings, '05/01/2027').map(validateTitle)).toEqual([
@@ -69,7 +69,7 @@ describe('suggestTitles', () => {
     ]);
   });
 
-  it('names a page whose lines have no geometry', () => {
+  test('names a page whose lines have no geometry', () => {
     const lines = ['Northwind', '05/01/2027'].map((text) => ({ text, elements: [] }));
     const result = { text: '', blocks: lines.map((line) => ({ text: line.text, lines: [line] })) };
 
@@ -78,7 +78,7 @@ describe('suggestTitles', () => {
     expect(titles[0]).toMatch(/^2027-01-05/);
   });
 
-  it.each([
+  test.each([
     ['invoice', '2027-01-05 Northwind Supplies'],
     ['letter', '2026-12-14 Ashgrove Library'],
     ['receipt', '2027-01-06 Fennick Grocers'],
@@ -92,7 +92,7 @@ describe('suggestTitles', () => {
 });
 
 describe('the choice of heading', () => {
-  it.each<[string, BlockSpec[]]>([
+  test.each<[string, BlockSpec[]]>([
     ['the largest line', ['Customer Copy', createHeading('Harbour Books')]],
     ['the first line if all are one size', ['Harbour Books', 'Market Street']],
     ['the first line after a logo and a greeting', ['@ %', 'WELCOME', 'Harbour Books']],
@@ -103,13 +103,13 @@ describe('the choice of heading', () => {
     expect(suggestForPage(...specs)[0]).toBe('Harbour Books');
   });
 
-  it('does not take the first line of a paragraph', () => {
+  test('does not take the first line of a paragraph', () => {
     expect(suggestForPage('The tenant pays for\nall gas and heating')).toEqual([]);
   });
 });
 
 describe('the choice of date', () => {
-  it.each<[string, BlockSpec[]]>([
+  test.each<[string, BlockSpec[]]>([
     ['a due date', ['Due date: 07/01/2027', '05/01/2027']],
     ['a due date on the same line', ['Due: 07/01/2027 Date: 05/01/2027']],
     ['a German due date', ['Fällig am 07.01.2027', 'Datum 05.01.2027']],
@@ -127,7 +127,7 @@ describe('the choice of date', () => {
     expect(suggestForPage(...specs)[0]).toMatch(/^2027-01-05/);
   });
 
-  it('accepts the day of the scan', () => {
+  test('accepts the day of the scan', () => {
     expect(suggestForPage('08/01/2027 17:42')).toEqual(['2027-01-08']);
   });
 });

@@ -1,7 +1,7 @@
 import { orderScripts } from './orderScripts';
 
 describe('orderScripts', () => {
-  it.each([
+  test.each([
     [['de'], 'latin chinese japanese korean devanagari'],
     [['zh'], 'chinese latin japanese korean devanagari'],
     [['ja', 'en'], 'japanese latin chinese korean devanagari'],

@@ -32,7 +32,7 @@ async function runRecognition(
 }
 
 describe('recognizePage', () => {
-  it.each([
+  test.each([
     ['en', 'latin', 'Invoice 2027-014'],
     ['ja', 'japanese', '請求書をお送りします'],
     ['ja', 'japanese', 'Invoice 2027-014'],
@@ -42,7 +42,7 @@ describe('recognizePage', () => {
     expect(startedScripts).toEqual([script]);
   });
 
-  it.each(['영수증', MISREAD_TEXT, ''])(
+  test.each(['영수증', MISREAD_TEXT, ''])(
     'runs a chosen script once if it finds "%s"',
     async (text) => {
       const { startedScripts } = await runRecognition({ korean: text }, { script: 'korean' });
@@ -51,17 +51,17 @@ describe('recognizePage', () => {
     },
   );
 
-  it.each([MISREAD_TEXT, ''])('tries every script if the first finds "%s"', async (text) => {
+  test.each([MISREAD_TEXT, ''])('tries every script if the first finds "%s"', async (text) => {
     const { startedScripts } = await runRecognition({ latin: text });
 
     expect(startedScripts).toEqual(OCR_SCRIPTS);
   });
 
-  it('runs one pass at a time', async () => {
+  test('runs one pass at a time', async () => {
     expect((await runRecognition({})).maxConcurrency).toBe(1);
   });
 
-  it.each<[string, Outcomes, OcrScript]>([
+  test.each<[string, Outcomes, OcrScript]>([
     ['the highest score', { chinese: '早君奶加川号', korean: '부동산학개론' }, 'korean'],
     [
       'the earlier of two close scores',
@@ -77,7 +77,7 @@ describe('recognizePage', () => {
     expect(page).toMatchObject({ text, blocks: [{ text }] });
   });
 
-  it.each([
+  test.each([
     ['throws', new Error('Text recognition failed')],
     ['finds nothing', ''],
     ['finds only whitespace', ' \n'],
@@ -87,7 +87,7 @@ describe('recognizePage', () => {
     expect(page).toEqual({ text: '', blocks: [] });
   });
 
-  it('tries no other script after an error', async () => {
+  test('tries no other script after an error', async () => {
     const { startedScripts } = await runRecognition({ latin: new Error('Out of memory') });
 
     expect(startedScripts).toEqual(['latin']);

@@ -2,7 +2,7 @@ import { scoreText } from './scoreText';
 
 // The misread texts are excerpts of Tesseract's output for a page in another script.
 describe('scoreText', () => {
-  it.each([
+  test.each([
     ['one word', 'Invoice'],
     ['English prose', 'If it is not paid by the end of May, we add a fee to the total.'],
     ['French prose', "Il y a un délai de trente jours à compter de la date d'achat."],
@@ -17,7 +17,7 @@ describe('scoreText', () => {
     expect(scoreText(text).isPlausible).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['no text', ''],
     ['digits without a word', '2027 1 5\n1,200'],
     ['Korean read as Latin', 'A BE £9\nAL?\nHEY EXE\n2\nFFT olde EA\nEX FT BoE\nAe\n. EA'],
@@ -28,7 +28,7 @@ describe('scoreText', () => {
     expect(scoreText(text).isPlausible).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['Korean', '제1과목 : 부동산학개론', '刘 1 动号 : 早君奶加川号'],
     ['Chinese', '洗涤说明\n最高洗涤温度 30°C', '3 1 BR\nio J 30° C'],
     ['Hindi', 'स्वतन्त्रता और समानता\nबुद्धि और अन्तरात्मा', 'STFA TAA IR FHA\ngfg SiR'],

@@ -16,7 +16,7 @@ function renderSnippet(pageText: string, query: string): string | undefined {
 }
 
 describe('createSnippet', () => {
-  it.each([
+  test.each([
     ['keeps a short text whole', 'Your invoice', 'invoice', 'Your [invoice]'],
     ['collapses whitespace', ' Total\n due\t12\n', 'total due', '[Total due] 12'],
     ['highlights every match', 'Café or cafe', 'cafe', '[Café] or [cafe]'],
@@ -34,17 +34,17 @@ describe('createSnippet', () => {
     expect(renderSnippet(pageText, query)).toBe(expectedText);
   });
 
-  it('ends a long text with an ellipsis', () => {
+  test('ends a long text with an ellipsis', () => {
     expect(renderSnippet(`Tax${' and'.repeat(100)}`, 'tax')).toBe(`[Tax]${' and'.repeat(20)}…`);
   });
 
-  it('uses the first page that matches', () => {
+  test('uses the first page that matches', () => {
     const snippet = createSnippet(createDocument('Lease', 'Deposit paid', 'Deposit'), 'deposit');
 
     expect(snippet).toMatchObject({ pageIndex: 1, text: 'Deposit paid' });
   });
 
-  it.each([
+  test.each([
     ['matches nothing', 'deposit'],
     ['matches only the title', 'scan'],
     ['is blank', ' '],

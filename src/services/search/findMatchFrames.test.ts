@@ -32,7 +32,7 @@ describe('findMatchFrames', () => {
     createLine(['洗涤', '说', '明书'], 20, ''),
   ];
 
-  it.each([
+  test.each([
     ['a folded word', 'cafe', [2]],
     ['part of a word', 'day', [11]],
     ['each occurrence', 'tax', [1, 3]],
@@ -46,7 +46,7 @@ describe('findMatchFrames', () => {
 
   const words = [{ text: 'tax' }, { text: 'due' }];
 
-  it.each([
+  test.each([
     ['the line once if its words have no frames', { words, frame: createFrame(LINE_X) }, LINE_X],
     ['the line if it has no words', { words: [], frame: createFrame(LINE_X) }, LINE_X],
     ['the block if the line has no frame either', { words }, BLOCK_X],

@@ -8,7 +8,7 @@ function listHighlights(text: string, query: string): string[] {
 }
 
 describe('findMatches', () => {
-  it.each([
+  test.each([
     ['invoice', 'Invoice'],
     ['cafe', 'Café'],
     ['CAFÉ', 'cafe'],
@@ -44,7 +44,7 @@ describe('findMatches', () => {
     expect(listHighlights(`Maß ﬁ:  ${expectedHighlight} end`, query)).toEqual([expectedHighlight]);
   });
 
-  it.each([
+  test.each([
     ['कम', 'काम'],
     ['かき', 'かぎ'],
     ['かき', 'かき\u3099'],
@@ -58,7 +58,7 @@ describe('findMatches', () => {
     expect(findMatches(text, query)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['s', 'Maß', 'ß'],
     ['f', 'Oﬃce', 'ﬃ'],
     ['कम', 'कमी', 'कमी'],
@@ -66,11 +66,11 @@ describe('findMatches', () => {
     expect(listHighlights(text, query)).toEqual([expectedHighlight]);
   });
 
-  it('returns every match in order', () => {
+  test('returns every match in order', () => {
     expect(listHighlights('Café, CAFE and cafés', 'cafe')).toEqual(['Café', 'CAFE', 'café']);
   });
 
-  it('stops at maxCount', () => {
+  test('stops at maxCount', () => {
     expect(findMatches('tax, tax', 'tax', 1)).toEqual([{ start: 0, end: 3 }]);
   });
 });
@@ -78,7 +78,7 @@ describe('findMatches', () => {
 describe('findMatches properties', () => {
   const options = { seed: 2027, numRuns: 1000 };
 
-  it('highlights exactly the original characters between any other text', () => {
+  test('highlights exactly the original characters between any other text', () => {
     const spelling = fc.constantFrom(
       { printed: 'É', typed: 'e' },
       { printed: 'e\u0301', typed: 'E' },
@@ -109,7 +109,7 @@ describe('findMatches properties', () => {
     );
   });
 
-  it('stays aligned after arbitrary Unicode', () => {
+  test('stays aligned after arbitrary Unicode', () => {
     const character = fc.oneof(
       fc.string({ unit: 'binary', maxLength: 1 }),
       fc.constantFrom(...' \nかᄒ하ㅎㅏㄳﾞ゛´\u0301\u3099\u093c\u11ab\u200d\u00ad'),

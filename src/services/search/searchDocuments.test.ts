@@ -8,7 +8,7 @@ const documents = [
 ] as ScanDocument[];
 
 describe('searchDocuments', () => {
-  it.each([
+  test.each([
     ['text', 'invoice', ['Scan 1']],
     ['a title', 'RECEIPT', ['Café receipt']],
     ['text or title, in the given order', 'cafe', ['Scan 3', 'Café receipt']],
@@ -35,11 +35,11 @@ describe('the search cache', () => {
     return texts;
   }
 
-  it('folds a page that is not indexed', () => {
+  test('folds a page that is not indexed', () => {
     expect(listFoldedTexts(() => searchDocuments([createDocument()], 'tax'))).toContain('Rent');
   });
 
-  it('does not fold an indexed page again, even after a rename', async () => {
+  test('does not fold an indexed page again, even after a rename', async () => {
     const document = createDocument();
     await indexDocuments([document]);
 
@@ -48,7 +48,7 @@ describe('the search cache', () => {
     expect(listFoldedTexts(() => searchDocuments([renamedDocument], 'tax'))).not.toContain('Rent');
   });
 
-  it('matches the new title after a rename', async () => {
+  test('matches the new title after a rename', async () => {
     const document = createDocument();
     await indexDocuments([document]);
 

@@ -10,6 +10,7 @@ interface SharedBatch extends Pick<BatchContents, 'documents'> {
   recordTransfer(revisions: DocumentRevision[]): Promise<void>;
   /** Deletes only the documents that are still at the given revision. */
   deleteRevisions(revisions: DocumentRevision[]): Promise<void>;
+  repairPdf(pdfPath: string): Promise<void>;
 }
 
 export interface ShareDependencies {

@@ -2,7 +2,7 @@ import type { DocumentRecord } from '../../model/document';
 import type { FileSystem } from '../../platform/fileSystem';
 import type { TransferSite } from '../../platform/transferServer';
 import { createFileNameAllocator, formatZipName } from '../archive/fileNames';
-import { writeZip } from '../archive/writeZip';
+import { DamagedSourceError, writeZip } from '../archive/writeZip';
 import { estimateZipBytes, MAX_ZIP_BYTES, type ZipEntry } from '../archive/zipEntry';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { renderIndexPage } from './receiver/indexPage';
@@ -79,7 +79,7 @@ async function checkZipSize(
 
 /** Never rejects, and leaves no files after a failure or an abort. */
 export async function buildSnapshot(
-  { adapters: { fileSystem, createId }, i18n }: ShareDependencies,
+  { adapters: { fileSystem, createId }, batchStore, i18n }: ShareDependencies,
   request: SnapshotRequest,
 ): Promise<{ kind: 'built'; snapshot: Snapshot } | SnapshotFailure> {
   const createdAt = new Date();
@@ -101,8 +101,15 @@ export async function buildSnapshot(
     await fileSystem.writeFile(site.indexPagePath, await renderIndexPage(i18n, content));
     await fileSystem.writeFile(site.notFoundPagePath, renderNotFoundPage(i18n));
     return { kind: 'built', snapshot: { id, documents, site, zipBytes } };
-  } catch {
+  } catch (error) {
     await deleteSite(fileSystem, site);
+    if (error instanceof DamagedSourceError) {
+      // A successful repair changes the batch, which starts another build.
+      await batchStore
+        .getState()
+        .repairPdf(error.entry.sourcePath)
+        .catch(() => {});
+    }
     // The disk may have filled up since the first check.
     return (await checkZipSize(fileSystem, expectedBytes)) ?? { kind: 'zipFailed' };
   }

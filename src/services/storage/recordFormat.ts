@@ -34,7 +34,7 @@ export interface StoredRecords {
   settings?: Settings;
   /** The target of the most recent camera launch. */
   captureTarget?: CaptureTarget;
-  /** Overrides the documents' `sentRevisionId`, so that a transfer does not rewrite every record. */
+  /** Kept apart from the documents, so that a transfer does not rewrite every record. */
   sentRevisionIds?: string[];
   documents: DocumentRecord[];
   jobs: CaptureJob[];
@@ -90,6 +90,8 @@ export function collectRecords(envelopes: Envelope[]): StoredRecords {
     documents: envelopes
       .flatMap((envelope) => envelope.document ?? [])
       .sort((left, right) => left.scanNumber - right.scanNumber),
-    jobs: envelopes.flatMap((envelope) => envelope.job ?? []),
+    jobs: envelopes
+      .flatMap((envelope) => envelope.job ?? [])
+      .sort((left, right) => left.sequenceNumber - right.sequenceNumber),
   };
 }
