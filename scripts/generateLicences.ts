@@ -2,6 +2,8 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import { decodeHTMLStrict } from 'entities';
+
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'assets/licences.generated.json');
 
@@ -73,7 +75,7 @@ function listShippedPackageDirectories(): string[] {
 
 /** Joins hard-wrapped lines into paragraphs, so that the text reflows on a narrow screen. */
 function readLicenceText(filePath: string): string {
-  return readFileSync(filePath, 'utf8')
+  return decodeHTMLStrict(readFileSync(filePath, 'utf8'))
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())

@@ -10,12 +10,6 @@ const QUIET_PERIOD_MS = 400;
 const POLL_INTERVAL_MS = 50;
 const STEP_TIMEOUT_MS = 20_000;
 
-const EXPECTED_CONSOLE_MESSAGES = [
-  RENDER_ERROR_MESSAGE,
-  // react-native-paper requests the native driver on every platform, and a browser has none.
-  'Animated: `useNativeDriver` is not supported',
-];
-
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 export interface RenderContext {
@@ -49,7 +43,7 @@ export async function runInPage(
   page.on('pageerror', (error) => problems.add(`Page error: ${error.message}`));
   page.on('console', (message) => {
     const isProblem = ['warning', 'error'].includes(message.type());
-    const isExpected = EXPECTED_CONSOLE_MESSAGES.some((text) => message.text().includes(text));
+    const isExpected = message.text().includes(RENDER_ERROR_MESSAGE);
     if (isProblem && !isExpected) {
       problems.add(`Console ${message.type()}: ${message.text()}`);
     }

@@ -55,7 +55,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={palette[foreground]} />}
       {icon && !isBusy && <Icon name={icon} color={foreground} />}
-      <AppText variant="titleSmall" color={foreground} isCentered style={styles.label}>
+      <AppText
+        variant="titleSmall"
+        color={foreground}
+        isCentered
+        numberOfLines={2}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

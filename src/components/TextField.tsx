@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Platform, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -9,26 +9,37 @@ import { AppText } from './AppText';
 
 interface Props extends Pick<
   TextInputProps,
-  'value' | 'onChangeText' | 'onSubmitEditing' | 'inputMode'
+  'defaultValue' | 'onChangeText' | 'onSubmitEditing' | 'inputMode'
 > {
   label: string;
   errorMessage: string | null;
 }
 
-/** The single input of a dialog. It takes the focus with its text selected. */
+/**
+ * The single input of a dialog. It takes the focus with its text selected. It is uncontrolled,
+ * because a value passed through a portal arrives one render late and would undo each keystroke.
+ */
 export function TextField({ label, errorMessage, ...inputProps }: Props): ReactNode {
   const styles = useStyles();
+  const inputRef = useRef<NativeTextInput>(null);
   useAnnouncement(errorMessage);
+
+  // On iOS, `autoFocus` ignores `selectTextOnFocus`.
+  useEffect(() => {
+    if (Platform.OS === 'ios') inputRef.current?.focus();
+  }, []);
+
   return (
     <View style={styles.field}>
       <AppText variant="labelSmall" color="secondaryText" aria-hidden style={styles.caption}>
         {label}
       </AppText>
       <TextInput
+        ref={inputRef}
         mode="outlined"
         aria-label={label}
         error={errorMessage !== null}
-        autoFocus
+        autoFocus={Platform.OS !== 'ios'}
         selectTextOnFocus
         returnKeyType="done"
         style={styles.input}

@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
 
 /** Returns what `loadValue` resolves with, and undefined until then or if it rejects. */
-export function useAsyncValue<Value>(loadValue: () => Promise<Value>): Value | undefined {
+export function useAsyncValue<Value>(
+  loadValue: (signal: AbortSignal) => Promise<Value>,
+): Value | undefined {
   const [result, setResult] = useState<{ loadValue: typeof loadValue; value: Value }>();
 
   useEffect(() => {
-    let isCurrent = true;
-    loadValue().then(
-      (value) => isCurrent && setResult({ loadValue, value }),
+    const controller = new AbortController();
+    loadValue(controller.signal).then(
+      (value) => !controller.signal.aborted && setResult({ loadValue, value }),
       () => {},
     );
-    return () => {
-      isCurrent = false;
-    };
+    return () => controller.abort();
   }, [loadValue]);
 
   return result?.loadValue === loadValue ? result.value : undefined;

@@ -1,4 +1,4 @@
-import type { StyleSheet, ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS } from './metrics';
@@ -13,8 +13,8 @@ export function usePalette(): Palette {
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const lightStyles = createStyles(lightPalette);
-  const darkStyles = createStyles(darkPalette);
+  const lightStyles = StyleSheet.create(createStyles(lightPalette));
+  const darkStyles = StyleSheet.create(createStyles(darkPalette));
   return function useStyles() {
     return useTheme().dark ? darkStyles : lightStyles;
   };

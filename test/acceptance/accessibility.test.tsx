@@ -1,6 +1,6 @@
 import { isHiddenFromAccessibility, screen, within } from 'expo-router/testing-library';
 
-import { openApp } from '../support/renderApp';
+import { openApp, pressButtons } from '../support/renderApp';
 
 function describeControl(control) {
   const { role, accessibilityRole, accessibilityLabel } = control.props;
@@ -28,3 +28,11 @@ test.each(['/', '/batch', '/batch?mode=select', '/document/[id]', '/share', '/se
     );
   },
 );
+
+test('a screen reader cannot reach the screen behind a dialog', async () => {
+  await openApp('/settings');
+
+  await pressButtons('Port');
+
+  expect(screen.queryByRole('button', { name: 'About' })).toBeNull();
+});

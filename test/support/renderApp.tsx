@@ -6,7 +6,9 @@ import { AppProviders } from '../../src/AppProviders';
 import { startTestApp, type TestApp } from './testApp';
 
 // The Reanimated mock that expo-router installs lacks this hook.
-Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
+Object.assign(jest.requireMock('react-native-reanimated'), {
+  useReducedMotion: jest.fn(() => false),
+});
 
 /** Longer than any transition, and shorter than a snackbar or a step of the countdown. */
 const SETTLE_DURATION_MS = 400;

@@ -40,7 +40,6 @@ export function RenameDialog({ document, onDismiss }: Props): ReactNode {
   );
 
   function saveTitle(newTitle: string): void {
-    setTitle(newTitle);
     if (!validateTitle(newTitle)) submission.submit(() => renameDocument(document.id, newTitle));
   }
 
@@ -58,7 +57,7 @@ export function RenameDialog({ document, onDismiss }: Props): ReactNode {
     >
       <TextField
         label={t('batch.rename.label')}
-        value={title}
+        defaultValue={document.title}
         errorMessage={
           titleError && t(`batch.rename.${titleError}`, { maxLength: MAX_TITLE_LENGTH })
         }

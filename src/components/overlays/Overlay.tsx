@@ -1,7 +1,24 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useEffect, useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+
+const OverlayCountContext = createContext<(change: number) => void>(() => {});
+
+/** Hides `children` from screen readers while an overlay is open. Paper does that only on iOS. */
+export function OverlayBackground({ children }: { children: ReactNode }): ReactNode {
+  const [overlayCount, changeOverlayCount] = useReducer(
+    (count, change: number) => count + change,
+    0,
+  );
+  return (
+    <OverlayCountContext value={changeOverlayCount}>
+      <View aria-hidden={overlayCount > 0} collapsable={false} style={{ flex: 1 }}>
+        {children}
+      </View>
+    </OverlayCountContext>
+  );
+}
 
 interface Props {
   /** Called for Android back, a tap on the backdrop and the screen reader's escape gesture. */
@@ -25,6 +42,13 @@ export function Overlay({
   const { t } = useTranslation();
   // Paper fades in only when `visible` changes, so the first render passes false.
   const isVisible = useDeferredValue(true, false);
+  const changeOverlayCount = use(OverlayCountContext);
+
+  useEffect(() => {
+    changeOverlayCount(1);
+    return () => changeOverlayCount(-1);
+  }, [changeOverlayCount]);
+
   return (
     <Portal>
       <Modal

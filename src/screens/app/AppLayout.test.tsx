@@ -1,4 +1,6 @@
 import { screen } from 'expo-router/testing-library';
+import { Animated } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createFakeAdapters } from '../../../test/fakes/fakeAdapters';
 import {
@@ -78,4 +80,25 @@ test('a link from outside the app cannot open Share', async () => {
   await launchApp(await startTestApp(), '/share');
 
   expect(screen).toHavePathname('/');
+});
+
+test('the app reloads when Android recreates its activity while the camera is open', async () => {
+  const app = await openApp();
+  suspendNextCall(app.adapters.photoSources, 'launchCamera');
+  await pressButtons('Take a photo');
+  screen.unmount();
+
+  await launchApp(app);
+
+  expect(app.adapters.appLifecycle.reloadApp).toHaveBeenCalledTimes(1);
+});
+
+test('with reduced motion, a dialog appears without a transition', async () => {
+  jest.mocked(useReducedMotion).mockReturnValue(true);
+  await openApp('/settings');
+  const startTiming = jest.spyOn(Animated, 'timing');
+
+  await pressButtons('Appearance');
+
+  expect(new Set(startTiming.mock.calls.map(([, { duration }]) => duration))).toEqual(new Set([0]));
 });

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { OverlayBackground } from '../../components/overlays/Overlay';
 import { SnackbarProvider } from '../../components/SnackbarProvider';
 import { useAdapters, useSetting } from '../../hooks/useStores';
 import { createTheme } from '../../theme/theme';
@@ -21,7 +22,12 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <PaperProvider theme={theme}>
-      <SnackbarProvider>{children}</SnackbarProvider>
+      {/* PaperProvider overwrites the theme's animation scale. */}
+      <ThemeProvider theme={theme}>
+        <SnackbarProvider>
+          <OverlayBackground>{children}</OverlayBackground>
+        </SnackbarProvider>
+      </ThemeProvider>
     </PaperProvider>
   );
 }

@@ -82,8 +82,10 @@ export function SelectionHeader({
 }: SelectionHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { formatFileSize } = useFormats();
-  const listedIds = listedDocuments.map(({ id }) => id);
-  const isAllSelected = listedIds.every((id) => selection.selectedIds?.has(id));
+  const listedIds = new Set(listedDocuments.map(({ id }) => id));
+  const isAllSelected = listedDocuments.every(({ id }) => selection.selectedIds?.has(id));
+  // Selected documents that the search hides stay selected.
+  const unlistedIds = selectedDocuments.map(({ id }) => id).filter((id) => !listedIds.has(id));
   const pageCountText = t('common.pageCount', { count: countPages(selectedDocuments) });
 
   return (
@@ -105,7 +107,9 @@ export function SelectionHeader({
         <HeaderButton
           icon={isAllSelected ? 'checkmark-done-circle' : 'checkmark-done'}
           label={t(isAllSelected ? 'batch.selection.selectNone' : 'batch.selection.selectAll')}
-          onPress={() => selection.selectDocuments(isAllSelected ? [] : listedIds)}
+          onPress={() =>
+            selection.selectDocuments(isAllSelected ? unlistedIds : [...unlistedIds, ...listedIds])
+          }
         />
       }
     >

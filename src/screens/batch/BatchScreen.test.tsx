@@ -51,6 +51,26 @@ describe('with documents', () => {
     expect(screen.getByRole('button', { name: 'Scan 3' })).toHaveTextContent(/No text found/);
   });
 
+  test('a row shows that only some pages have text', async () => {
+    await runAndSettle(() => app.scanDocument('First page', ''));
+
+    expect(screen.getByRole('button', { name: 'Scan 4' })).toHaveTextContent(/Partly searchable/);
+  });
+
+  test.each([
+    [7, /Yesterday, 09:38/],
+    [6, /6 Jan 2027, 09:38/],
+  ])('on 8 January, a row from %i January shows %s', async (day, expectedText) => {
+    jest.setSystemTime(new Date(2027, 0, 8));
+    const createdAt = new Date(2027, 0, day, 9, 38).toISOString();
+
+    await runAndSettle(() =>
+      app.batchStore.setState({ documents: [{ ...app.getDocuments()[0], createdAt }] }),
+    );
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('a row shows that recognition is running', async () => {
     suspendNextCall(app.adapters.textRecognizer, 'recognizeText');
     app.adapters.photoSources.supplyPhotos('Another page');
@@ -79,14 +99,17 @@ describe('with documents', () => {
     expect(screen.getByTestId('search-match')).toHaveTextContent('Scan 3');
   });
 
-  test('a search without matches can be left', async () => {
-    await enterText('Search titles and text', 'passport');
-    expect(screen.getByText('No matches')).toBeOnTheScreen();
+  test.each(['Show all documents', 'Clear search'])(
+    '%s leaves a search without matches',
+    async (button) => {
+      await enterText('Search titles and text', 'passport');
+      expect(screen.getByText('No matches')).toBeOnTheScreen();
 
-    await pressButtons('Show all documents');
+      await pressButtons(button);
 
-    expect(listTitles()).toHaveLength(3);
-  });
+      expect(listTitles()).toHaveLength(3);
+    },
+  );
 
   test('a result opens at the matching page, highlighted in the text and on the image', async () => {
     await enterText('Search titles and text', 'cafe');

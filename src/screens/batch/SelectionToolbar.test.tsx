@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import {
+  enterText,
   openApp,
   pressButtons,
   pressControl,
@@ -43,6 +44,18 @@ test('Android back closes a dialog before it ends the selection', async () => {
 
   await pressBackButton();
   expect(screen.getByRole('heading', { name: 'Batch' })).toBeOnTheScreen();
+});
+
+test.each([
+  [['Select all'], '2 selected'],
+  [['Select all', 'Select none'], '1 selected'],
+])('%j during a search keeps the earlier selection', async (buttons, expectedTitle) => {
+  await selectDocuments('Scan 1');
+  await enterText('Search titles and text', 'bakery');
+
+  await pressButtons(...buttons);
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('Delete removes the selected documents', async () => {

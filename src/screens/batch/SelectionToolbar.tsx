@@ -54,7 +54,9 @@ export function SelectionToolbar({ documents, onFinished }: Props): ReactNode {
       <ToolbarButton
         icon="layers-outline"
         label={t('batch.merge.action')}
-        isDisabled={documents.length < 2}
+        isDisabled={
+          documents.length < 2 || documents.some(({ ocrStatus }) => ocrStatus === 'pending')
+        }
         onPress={startMerge}
       />
       <ToolbarButton

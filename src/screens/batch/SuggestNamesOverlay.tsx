@@ -1,13 +1,12 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { Dialog } from '../../components/overlays/Dialog';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useAdapters } from '../../hooks/useStores';
 import type { ScanDocument } from '../../model/document';
 import { proposeTitles } from '../../services/documents/suggestDocumentTitles';
-import { usePalette } from '../../theme/styles';
 import { TitleProposalSheet } from './TitleProposalSheet';
 
 interface Props {
@@ -17,12 +16,16 @@ interface Props {
 
 export function SuggestNamesOverlay({ documents, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const [progress, setProgress] = useState(0);
   const adapters = useAdapters();
   // Applying the titles changes `documents`, and must not start another search.
   const [initialDocuments] = useState(() => [...documents].reverse());
   const proposals = useAsyncValue(
-    useCallback(() => proposeTitles(adapters, initialDocuments), [adapters, initialDocuments]),
+    useCallback(
+      (signal: AbortSignal) =>
+        proposeTitles(adapters, initialDocuments, { signal, onProgress: setProgress }),
+      [adapters, initialDocuments],
+    ),
   );
 
   if (!proposals) {
@@ -33,7 +36,7 @@ export function SuggestNamesOverlay({ documents, onDismiss }: Props): ReactNode 
         message={t('batch.names.reading')}
         onDismiss={onDismiss}
       >
-        <ActivityIndicator color={palette.primaryText} />
+        <ProgressBar label={t('batch.names.reading')} progress={progress} />
       </Dialog>
     );
   }

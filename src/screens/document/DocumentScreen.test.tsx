@@ -120,10 +120,12 @@ describe('with one page', () => {
     expect(recognizeText).toHaveBeenCalledWith(expect.any(String), 'japanese');
   });
 
-  test('the text can take the place of the page', async () => {
+  test('the text panel expands over the page, and collapses again', async () => {
     await pressButtons('Show more text');
-
     expect(screen.queryByLabelText('Page 1 of 1')).toBeNull();
+
+    await pressButtons('Show the page');
+    expect(screen.getByLabelText('Page 1 of 1')).toBeOnTheScreen();
   });
 });
 
@@ -178,6 +180,7 @@ describe('on the second of three pages', () => {
       ['Reorder', 'Page 3 of 3', 'Move to the start', 'Save'],
       [['Third page', 'First page', 'Second page']],
     ],
+    [['Reorder', 'Move earlier', 'Save'], [['Second page', 'First page', 'Third page']]],
     [['Reorder', 'Move later', 'Cancel'], [['First page', 'Second page', 'Third page']]],
     [['More', 'Retake this page'], [['First page', 'Sharper page', 'Third page']]],
     [['More', 'Delete this page', 'Delete'], [['First page', 'Third page']]],

@@ -31,32 +31,39 @@ export function DocumentView({ document, query, onDelete }: Props): ReactNode {
   return (
     <Screen statusBarStyle={isDark ? 'light' : 'dark'}>
       <DocumentHeader document={document} onDelete={onDelete} />
-      {!isTextExpanded && (
-        <View style={styles.viewer}>
-          <PageGallery
-            pages={pages}
-            pageIndex={pageIndex}
-            query={query}
-            onPageIndexChange={setPageIndex}
-          />
-          {pages.length > 1 && (
-            <ThumbnailStrip pages={pages} pageIndex={pageIndex} onPageIndexChange={setPageIndex} />
-          )}
-          <ProcessingStatus document={document} />
-        </View>
-      )}
-      <TextPanel
-        document={document}
-        page={page}
-        query={query}
-        isExpanded={isTextExpanded}
-        onToggleExpanded={() => setIsTextExpanded(!isTextExpanded)}
-      />
+      <View style={styles.body}>
+        {!isTextExpanded && (
+          <View style={styles.viewer}>
+            <PageGallery
+              pages={pages}
+              pageIndex={pageIndex}
+              query={query}
+              onPageIndexChange={setPageIndex}
+            />
+            {pages.length > 1 && (
+              <ThumbnailStrip
+                pages={pages}
+                pageIndex={pageIndex}
+                onPageIndexChange={setPageIndex}
+              />
+            )}
+          </View>
+        )}
+        <TextPanel
+          document={document}
+          page={page}
+          query={query}
+          isExpanded={isTextExpanded}
+          onToggleExpanded={() => setIsTextExpanded(!isTextExpanded)}
+        />
+        <ProcessingStatus document={document} />
+      </View>
       <PageToolbar document={document} page={page} />
     </Screen>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
+  body: { flex: 1 },
   viewer: { flex: 1.9, backgroundColor: palette.viewer },
 }));

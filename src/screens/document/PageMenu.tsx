@@ -64,7 +64,7 @@ export function PageMenu({ document, initialPage, onDismiss }: Props): ReactNode
           capturePhotos('camera', { kind: 'replacePage', documentId, pageId: page.id }),
         )}
       />
-      {position > 1 && (
+      {position > 1 && document.ocrStatus !== 'pending' && (
         <ListRow
           icon="cut-outline"
           title={t('document.split.action')}

@@ -95,6 +95,26 @@ test('a photo that could not be saved can be retried', async () => {
   expectBadgeCount(1);
 });
 
+test.each([
+  ['batchFull', /^The batch is full/],
+  ['interrupted', /^The app closed several times/],
+])('the failure %s is explained', async (failure, expectedMessage) => {
+  await takePhoto(new Uint8Array());
+  const [job] = app.captureStore.getState().jobs;
+
+  await runAndSettle(() => app.captureStore.setState({ failures: { [job.id]: failure } }));
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('"See all" opens Batch', async () => {
+  await takePhoto();
+
+  await pressButtons('See all');
+
+  expect(screen).toHavePathname('/batch');
+});
+
 test('an unreadable file is explained, and discarded after a confirmation', async () => {
   await takePhoto(new Uint8Array(), 'Import');
   expect(screen.getByText('The file is empty, damaged or not a picture.')).toBeOnTheScreen();

@@ -12,6 +12,16 @@ test('an empty batch shows "Nothing to share" and starts no server', async () =>
   expect(adapters.transferServer.getAddress()).toBeNull();
 });
 
+test('a batch above 4 GB is refused', async () => {
+  const app = await openApp('/', ['Invoice for paper']);
+  const documents = [{ ...app.getDocuments()[0], pdfBytes: 5e9 }];
+  await runAndSettle(() => app.batchStore.setState({ documents }));
+
+  await pressButtons('Share 1 document');
+
+  expect(screen.getByText('Too much for one zip')).toBeOnTheScreen();
+});
+
 describe('with a document', () => {
   let adapters;
 
@@ -87,6 +97,16 @@ describe('with a document', () => {
     await pressButtons('Choose documents');
 
     expect(screen.getByRole('checkbox', { name: 'Scan 1' })).toBeOnTheScreen();
+  });
+
+  test('a zip that could not be created can be tried again', async () => {
+    jest.spyOn(adapters.fileSystem, 'openWriter').mockRejectedValueOnce(new Error('EIO'));
+    await openShare();
+    expect(screen.getByText('The zip could not be created')).toBeOnTheScreen();
+
+    await pressButtons('Try again');
+
+    expect(screen.getByText('http://192.168.1.23:8080')).toBeOnTheScreen();
   });
 
   test('a crashed server can be started again', async () => {
