@@ -4,7 +4,7 @@ import { dependencies } from '../../package.json';
 const BUILD_TOOLS = ['expo-build-properties', 'patch-package'];
 
 describe('the output of npm run generate:licences', () => {
-  it('lists every direct runtime dependency at its current version', () => {
+  test('lists every direct runtime dependency at its current version', () => {
     const listedIds = licences.packages.map(({ name, version }) => `${name}@${version}`);
 
     const missingIds = Object.entries(dependencies)
@@ -15,7 +15,7 @@ describe('the output of npm run generate:licences', () => {
     expect(missingIds).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['lighttpd', 'Jan Kneschke'],
     ['PCRE2', 'Philip Hazel'],
     ['react-native', 'Meta Platforms'],
@@ -25,7 +25,7 @@ describe('the output of npm run generate:licences', () => {
     expect(licences.texts[textIndex]).toContain(expectedHolder);
   });
 
-  it.each([...BUILD_TOOLS, '@expo/cli', 'metro', 'jest'])('omits the tool %s', (packageName) => {
+  test.each([...BUILD_TOOLS, '@expo/cli', 'metro', 'jest'])('omits the tool %s', (packageName) => {
     expect(licences.packages.map(({ name }) => name)).not.toContain(packageName);
   });
 });

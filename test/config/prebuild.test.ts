@@ -44,27 +44,30 @@ async function readPermissions(manifestPath: string) {
 }
 
 describe('Android', () => {
-  it.each([
+  test.each([
     ['android:allowBackup', 'false'],
     ['android:dataExtractionRules', '@xml/data_extraction_rules'],
   ])('sets %s to %s', (attribute, expectedValue) => {
     expect(readOutput(MANIFEST_PATH)).toContain(`${attribute}="${expectedValue}"`);
   });
 
-  it.each(['cloud-backup', 'device-transfer'])('excludes all storage from %s', async (section) => {
-    const expectedDomains = ['root', 'file', 'database', 'sharedpref', 'external'];
+  test.each(['cloud-backup', 'device-transfer'])(
+    'excludes all storage from %s',
+    async (section) => {
+      const expectedDomains = ['root', 'file', 'database', 'sharedpref', 'external'];
 
-    const rules = await XML.readXMLAsync({
-      path: resolveOutput('android/app/src/main/res/xml/data_extraction_rules.xml'),
-    });
+      const rules = await XML.readXMLAsync({
+        path: resolveOutput('android/app/src/main/res/xml/data_extraction_rules.xml'),
+      });
 
-    expect(rules).toHaveProperty(
-      ['data-extraction-rules', section],
-      [{ exclude: expectedDomains.map((domain) => ({ $: { domain, path: '.' } })) }],
-    );
-  });
+      expect(rules).toHaveProperty(
+        ['data-extraction-rules', section],
+        [{ exclude: expectedDomains.map((domain) => ({ $: { domain, path: '.' } })) }],
+      );
+    },
+  );
 
-  it.each([
+  test.each([
     'RECORD_AUDIO',
     'READ_MEDIA_AUDIO',
     'READ_MEDIA_IMAGES',
@@ -77,7 +80,7 @@ describe('Android', () => {
     expect(permissions).toContainEqual({ name, isBlocked: true });
   });
 
-  it('keeps only the used permissions when the library manifests are merged in', async () => {
+  test('keeps only the used permissions when the library manifests are merged in', async () => {
     const manifestPaths = [resolveOutput(MANIFEST_PATH), ...autolinking.manifestPaths].filter(
       // The parser rejects an empty <manifest> element.
       (manifestPath) => readFileSync(manifestPath, 'utf8').includes('<uses-permission'),
@@ -94,34 +97,37 @@ describe('Android', () => {
     );
   });
 
-  it.each(['android.minSdkVersion=29', 'AsyncStorage_db_size_in_MB=100'])('sets %s', (property) => {
-    expect(readOutput('android/gradle.properties').split('\n')).toContain(property);
-  });
+  test.each(['android.minSdkVersion=29', 'AsyncStorage_db_size_in_MB=100'])(
+    'sets %s',
+    (property) => {
+      expect(readOutput('android/gradle.properties').split('\n')).toContain(property);
+    },
+  );
 
-  it('compiles the patched image manipulator from source', () => {
+  test('compiles the patched image manipulator from source', () => {
     expect(autolinking.buildFromSource).toEqual(['expo-image-manipulator']);
   });
 });
 
 describe('iOS', () => {
-  it('excludes Documents from backup before React Native starts', () => {
+  test('excludes Documents from backup before React Native starts', () => {
     expect(readOutput('ios/PageFerry/AppDelegate.swift')).toMatch(
       /didFinishLaunching.*\.documentDirectory.*isExcludedFromBackup = true.*startReactNative/s,
     );
   });
 
-  it.each(['UIFileSharingEnabled', 'LSSupportsOpeningDocumentsInPlace'])('disables %s', (key) => {
+  test.each(['UIFileSharingEnabled', 'LSSupportsOpeningDocumentsInPlace'])('disables %s', (key) => {
     expect(readCompactPlist(INFO_PLIST_PATH)).toContain(`<key>${key}</key><false/>`);
   });
 
-  it('declares only the camera and local network permissions', () => {
+  test('declares only the camera and local network permissions', () => {
     expect(readOutput(INFO_PLIST_PATH).match(/NS\w+UsageDescription/g)).toEqual([
       'NSCameraUsageDescription',
       'NSLocalNetworkUsageDescription',
     ]);
   });
 
-  it.each([
+  test.each([
     ['NSCameraUsageDescription', en.permissions.camera],
     ['NSLocalNetworkUsageDescription', en.permissions.localNetwork],
   ])('takes %s from the catalogue', (key, expectedText) => {
@@ -130,7 +136,7 @@ describe('iOS', () => {
     );
   });
 
-  it('has both prompts, well-formed, in every declared language', () => {
+  test('has both prompts, well-formed, in every declared language', () => {
     const [, localizations] = readCompactPlist(INFO_PLIST_PATH).match(
       /CFBundleLocalizations<\/key><array>(.+?)<\/array>/,
     )!;
@@ -144,7 +150,7 @@ describe('iOS', () => {
     }
   });
 
-  it('disables the updates service', () => {
+  test('disables the updates service', () => {
     expect(readCompactPlist('ios/PageFerry/Supporting/Expo.plist')).toContain(
       '<key>EXUpdatesEnabled</key><false/>',
     );
