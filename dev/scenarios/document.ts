@@ -1,12 +1,27 @@
 import type { Scenario } from '../screenshots/scenario';
 import { documents, DRAWING_ROUTE, INVOICE_ROUTE, TENANCY_ROUTE } from './documents';
-import { chainSteps, pressButtons } from './steps';
+import { chainSteps, pressButtons, type Step } from './steps';
 
 const addPage = pressButtons((t) => [t('document.addPage')]);
 const openSecondPageMenu = pressButtons((t) => [
   t('document.pageLabel', { position: 2, total: 3 }),
   t('document.more'),
 ]);
+
+const MAX_ZOOM_ATTEMPTS = 5;
+
+/** On a busy machine, two clicks can be too far apart to count as a double tap. */
+const zoomIntoPage: Step = async ({ page, waitUntilIdle }) => {
+  for (let attempt = 0; attempt < MAX_ZOOM_ATTEMPTS; attempt++) {
+    await page.mouse.dblclick(90, 150, { delay: 30 });
+    await waitUntilIdle();
+    const isZoomed = await page.evaluate(() =>
+      [...document.images].some((image) => image.getBoundingClientRect().width > innerWidth),
+    );
+    if (isZoomed) return;
+  }
+  throw new Error(`The page did not zoom after ${MAX_ZOOM_ATTEMPTS} double taps`);
+};
 
 const scenarios: Scenario[] = [
   { name: 'document-one-page', route: INVOICE_ROUTE },
@@ -16,7 +31,7 @@ const scenarios: Scenario[] = [
   {
     name: 'document-zoomed',
     route: INVOICE_ROUTE,
-    runSteps: ({ page }) => page.mouse.dblclick(90, 150, { delay: 30 }),
+    runSteps: zoomIntoPage,
   },
   { name: 'document-text-expanded', runSteps: pressButtons((t) => [t('document.text.expand')]) },
   { name: 'document-text-copied', runSteps: pressButtons((t) => [t('document.text.copy')]) },

@@ -59,6 +59,10 @@ const scenarios: Scenario[] = [
   { name: 'share-empty', documents: [] },
   { name: 'share-no-port', behavior: { busyPortCount: 11 } },
   { name: 'share-no-space', behavior: { freeBytes: 200_000 } },
+  {
+    name: 'share-too-large',
+    documents: documents.map((document) => ({ ...document, pdfBytes: 6e8 })),
+  },
   { name: 'share-zip-failed', behavior: { zipWriting: 'failing' } },
   { name: 'share-server-crashed', runSteps: ({ device }) => device.crashServer() },
 ];

@@ -17,6 +17,8 @@ export interface SeededDocument {
   isSent?: boolean;
   /** Repeats the pages in the record, though not in the PDF, to reach a limit quickly. */
   repeatCount?: number;
+  /** Replaces the size in the record. */
+  pdfBytes?: number;
 }
 
 /** A 'held' call never settles, and a 'failing' call rejects. */

@@ -23,6 +23,7 @@ function applyHistory(record: DocumentRecord, document?: SeededDocument): Docume
   return {
     ...record,
     createdAt: subMinutes(SCENARIO_TIME, ageMinutes).toISOString(),
+    pdfBytes: document?.pdfBytes ?? record.pdfBytes,
     pages: pages.map((page) => ({ ...page, id: crypto.randomUUID() })),
   };
 }

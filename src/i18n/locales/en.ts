@@ -159,8 +159,8 @@ export const en = {
       selectionTitle: 'Delete the selection?',
       message_one: 'This removes {{count, number}} document from the phone for good.',
       message_other: 'This removes {{count, number}} documents from the phone for good.',
-      unsent_one: '{{count, number}} has not been sent yet',
-      unsent_other: '{{count, number}} have not been sent yet',
+      unsent_one: '{{count, number}} document has not been sent',
+      unsent_other: '{{count, number}} documents have not been sent',
     },
     rename: {
       title: 'Rename document',

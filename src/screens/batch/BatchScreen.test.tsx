@@ -186,7 +186,7 @@ describe('with documents', () => {
   test('"Clear batch" warns about documents that were not sent', async () => {
     await pressButtons('Clear batch');
 
-    expect(screen.getByText('3 have not been sent yet')).toBeOnTheScreen();
+    expect(screen.getByText('3 documents have not been sent')).toBeOnTheScreen();
   });
 
   test('"Clear batch" keeps a scan that finished after the question was asked', async () => {

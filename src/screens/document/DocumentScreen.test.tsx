@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform, TextInput } from 'react-native';
+import { Gallery } from 'react-native-zoom-toolkit';
 
 import {
   enterText,
@@ -8,6 +9,7 @@ import {
   pressButtons,
   pressControl,
   renderApp,
+  runAndSettle,
 } from '../../../test/support/renderApp';
 import { suspendNextCall } from '../../../test/support/suspendNextCall';
 import { startTestApp } from '../../../test/support/testApp';
@@ -164,6 +166,12 @@ describe('on the second of three pages', () => {
 
   test('the panel shows the text of that page', () => {
     expect(screen.getByText('Second page')).toBeOnTheScreen();
+  });
+
+  test('the panel follows a swipe to another page', async () => {
+    await runAndSettle(() => fireEvent(screen.UNSAFE_getByType(Gallery), 'indexChange', 2));
+
+    expect(screen.getByText('Third page')).toBeOnTheScreen();
   });
 
   test('the text of all pages can be copied', async () => {
