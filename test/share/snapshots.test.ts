@@ -135,3 +135,13 @@ describe('when the batch changes while serving', () => {
     expect(app.getShare()).toMatchObject({ state: 'serving', port: 8081 });
   });
 });
+
+test('backgrounding stops the server even while a rebuild is suspended', async () => {
+  const app = await startServing();
+  app.suspendNextBuild();
+  await app.scanDocument('Receipt from the bakery');
+
+  await app.setForeground(false);
+
+  expect(app.getResources().isListening).toBe(false);
+});

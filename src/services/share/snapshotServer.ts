@@ -94,12 +94,26 @@ export function createSnapshotServer(
     if (snapshot) monitor.handleServerStop(snapshot);
   }
 
+  /**
+   * Stops the server as soon as `signal` aborts. Android suspends timers in the background, so the
+   * build, and the stop that is queued behind it, could otherwise wait until the app returns.
+   */
+  async function buildWhileServing(signal: AbortSignal): ReturnType<typeof buildSnapshot> {
+    let stopped = Promise.resolve();
+    const handleAbort = () => (stopped = stop());
+    signal.addEventListener('abort', handleAbort);
+    const result = await buildSnapshot(dependencies, { documents: getDocuments(), signal });
+    signal.removeEventListener('abort', handleAbort);
+    await stopped;
+    return result;
+  }
+
   async function refresh(address: Address, signal: AbortSignal): Promise<ShareEvent | null> {
     const isBlocked = () => signal.aborted || monitor.hasDownloadInFlight();
     if (isBlocked() || !snapshot || isSnapshotCurrent(snapshot, getDocuments())) return null;
 
     // The outdated snapshot is served during the build, so a download may start meanwhile.
-    const result = await buildSnapshot(dependencies, { documents: getDocuments(), signal });
+    const result = await buildWhileServing(signal);
     if (result.kind !== 'built') return isBlocked() ? null : { type: 'refreshFailed' };
     if (isBlocked()) {
       await deleteSite(fileSystem, result.snapshot.site);
