@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
@@ -7,20 +7,26 @@ import { RADIUS } from '../theme/metrics';
 import { createStylesHook } from '../theme/styles';
 import { AppText } from './AppText';
 
-interface Props extends Pick<
-  TextInputProps,
-  'defaultValue' | 'onChangeText' | 'onSubmitEditing' | 'inputMode'
-> {
+interface Props extends Pick<TextInputProps, 'onSubmitEditing' | 'inputMode'> {
   label: string;
+  initialText: string;
   errorMessage: string | null;
+  onChangeText: (text: string) => void;
 }
 
 /**
- * The single input of a dialog. It takes the focus with its text selected. It is uncontrolled,
+ * The single input of a dialog. It takes the focus with its text selected. It holds its own text,
  * because a value passed through a portal arrives one render late and would undo each keystroke.
  */
-export function TextField({ label, errorMessage, ...inputProps }: Props): ReactNode {
+export function TextField({
+  label,
+  initialText,
+  errorMessage,
+  onChangeText,
+  ...inputProps
+}: Props): ReactNode {
   const styles = useStyles();
+  const [text, setText] = useState(initialText);
   const inputRef = useRef<NativeTextInput>(null);
   useAnnouncement(errorMessage);
 
@@ -28,6 +34,11 @@ export function TextField({ label, errorMessage, ...inputProps }: Props): ReactN
   useEffect(() => {
     if (Platform.OS === 'ios') inputRef.current?.focus();
   }, []);
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    onChangeText(newText);
+  }
 
   return (
     <View style={styles.field}>
@@ -38,6 +49,8 @@ export function TextField({ label, errorMessage, ...inputProps }: Props): ReactN
         ref={inputRef}
         mode="outlined"
         aria-label={label}
+        value={text}
+        onChangeText={handleChangeText}
         error={errorMessage !== null}
         autoFocus={Platform.OS !== 'ios'}
         selectTextOnFocus

@@ -57,7 +57,7 @@ export function RenameDialog({ document, onDismiss }: Props): ReactNode {
     >
       <TextField
         label={t('batch.rename.label')}
-        defaultValue={document.title}
+        initialText={document.title}
         errorMessage={
           titleError && t(`batch.rename.${titleError}`, { maxLength: MAX_TITLE_LENGTH })
         }

@@ -41,7 +41,7 @@ function PortDialog({
       <TextField
         label={t('settings.port.label')}
         inputMode="numeric"
-        defaultValue={initialInput}
+        initialText={initialInput}
         errorMessage={
           hasAttemptedSave && port === null
             ? t('settings.port.invalid', { minPort: MIN_PORT, maxPort: MAX_PORT })
