@@ -18,11 +18,13 @@ export const captureJobSchema = z.object({
   photoPath: z.string(),
   /** Null until the user chooses between one PDF and a PDF per page. */
   target: captureTargetSchema.nullable(),
-  /** Whether a launch has found the job unfinished. */
-  isResumed: z.boolean(),
   /** How often processing the resumed job began and neither completed nor failed. */
   interruptionCount: z.int(),
 });
 
 export type CaptureTarget = z.infer<typeof captureTargetSchema>;
-export type CaptureJob = z.infer<typeof captureJobSchema>;
+
+export type CaptureJob = z.infer<typeof captureJobSchema> & {
+  /** True if this launch loaded the job from storage. It is not stored. */
+  isResumed?: boolean;
+};

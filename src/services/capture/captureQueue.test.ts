@@ -228,3 +228,14 @@ describe('an unreadable photo', () => {
     expect(app.adapters.fileSystem.disk.temporaryFiles.size).toBe(0);
   });
 });
+
+test('a launch does not rewrite the jobs that are waiting', async () => {
+  app.adapters.photoSources.supplyPhotos('First page', 'Second page');
+  await getCapture().capturePhotos('scanner');
+  const adapters = cloneStorage(app.adapters);
+  const writeValue = jest.spyOn(adapters.keyValueStorage, 'writeValue');
+
+  await startTestApp(adapters);
+
+  expect(writeValue).not.toHaveBeenCalled();
+});

@@ -53,11 +53,11 @@ export function createCaptureQueue(
    * Records the jobs before it moves their photos, so that the next launch can finish the move.
    * `selectJobs` runs under the lock, so a double tap cannot submit a job twice.
    */
-  function submitJobs(selectJobs: () => CaptureJob[]): Promise<void> {
+  function submitJobs(selectJobs: () => CaptureJob[], { isRecorded = false } = {}): Promise<void> {
     return mutex.runExclusive(async () => {
       const jobs = selectJobs();
       try {
-        if (jobs.length > 0) await recordStorage.commitChange({ jobs });
+        if (!isRecorded && jobs.length > 0) await recordStorage.commitChange({ jobs });
         for (const job of jobs) await adapters.fileSystem.importFile(job.sourceUri, job.photoPath);
         setState(upsertJobs(getState(), jobs));
       } catch {
@@ -76,7 +76,6 @@ export function createCaptureQueue(
       sourceUri,
       photoPath: `${QUEUE_DIRECTORY}/${id}${getFileExtension(sourceUri)}`,
       target,
-      isResumed: false,
       interruptionCount: 0,
     };
   }
@@ -106,7 +105,9 @@ export function createCaptureQueue(
       );
       setState(failJobs(getState(), suspectJobs, 'interrupted'));
       const jobs = storedJobs.filter((job) => job.interruptionCount < MAX_INTERRUPTION_COUNT);
-      return submitJobs(() => jobs.map((job) => ({ ...job, isResumed: true })));
+      return submitJobs(() => jobs.map((job) => ({ ...job, isResumed: true })), {
+        isRecorded: true,
+      });
     },
 
     chooseGrouping: (grouping) =>
