@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useCaptureStore } from '../hooks/useStores';
 import { countWaitingJobs } from '../services/capture/queueState';
-import { createCardStyle, createStylesHook } from '../theme/styles';
+import { createStylesHook, createThumbnailRowStyle } from '../theme/styles';
 import { ProgressBar } from './ProgressBar';
 import { Thumbnail } from './documents/Thumbnail';
 import { AppText } from './AppText';
@@ -45,13 +45,7 @@ export function QueueProgressRow(): ReactNode {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  row: {
-    ...createCardStyle(palette),
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    padding: 12,
-  },
+  row: createThumbnailRowStyle(palette),
   body: { flex: 1, gap: 8 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   stage: { flexGrow: 1, flexShrink: 1 },

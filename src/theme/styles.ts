@@ -28,3 +28,14 @@ export function createCardStyle(palette: Palette): ViewStyle {
     borderRadius: RADIUS.control,
   };
 }
+
+/** A card with a thumbnail beside its texts. */
+export function createThumbnailRowStyle(palette: Palette): ViewStyle {
+  return {
+    ...createCardStyle(palette),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+  };
+}

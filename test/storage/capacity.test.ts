@@ -15,6 +15,13 @@ async function startAppRecognizingHindi(lineCount: number) {
   return { app, text };
 }
 
+function listMatchingPageTexts(app, expectedText) {
+  return app
+    .getPageTexts()
+    .flat()
+    .filter((pageText) => pageText === expectedText);
+}
+
 const FULL_DOCUMENT = Array(MAX_PAGES_PER_DOCUMENT).fill('');
 
 test('2,000 dense Hindi pages persist and reopen within the limits of Android', async () => {
@@ -26,12 +33,7 @@ test('2,000 dense Hindi pages persist and reopen within the limits of Android', 
 
   const reopenedApp = await restartTestApp(app);
 
-  expect(
-    reopenedApp
-      .getPageTexts()
-      .flat()
-      .filter((pageText) => pageText === text),
-  ).toHaveLength(2000);
+  expect(listMatchingPageTexts(reopenedApp, text)).toHaveLength(2000);
 });
 
 test('a record that is too large for Android to read back reopens from its file', async () => {
@@ -40,10 +42,5 @@ test('a record that is too large for Android to read back reopens from its file'
 
   const reopenedApp = await restartTestApp(app);
 
-  expect(
-    reopenedApp
-      .getPageTexts()
-      .flat()
-      .filter((pageText) => pageText === text),
-  ).toHaveLength(100);
+  expect(listMatchingPageTexts(reopenedApp, text)).toHaveLength(100);
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import type { ScanDocument } from '../../model/document';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme/metrics';
-import { createCardStyle, createStylesHook } from '../../theme/styles';
+import { createStylesHook, createThumbnailRowStyle } from '../../theme/styles';
 import { SelectionMark } from '../SelectionMark';
 import { SquareIconButton } from '../SquareIconButton';
 import { Touchable } from '../Touchable';
@@ -90,13 +90,7 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.background,
   },
-  row: {
-    ...createCardStyle(palette),
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    padding: 12,
-  },
+  row: createThumbnailRowStyle(palette),
   rowWithMenu: { paddingRight: TOUCH_TARGET_SIZE },
   selectedRow: { borderColor: palette.primaryText, backgroundColor: palette.primaryTint },
   menuButton: { position: 'absolute', right: 4 },

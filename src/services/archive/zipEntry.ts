@@ -1,5 +1,6 @@
 import type { ZipInputFile } from 'fflate';
 
+import { clamp } from '../clamp';
 import { countUtf8Bytes } from './fileNames';
 
 export interface ZipEntry {
@@ -27,7 +28,7 @@ const REGULAR_FILE_MODE = 0o100644;
 function clampToZipDate(date: Date): number {
   const earliestMs = new Date(1980, 0, 1).getTime();
   const latestMs = new Date(2099, 11, 31).getTime();
-  return Math.min(Math.max(date.getTime(), earliestMs), latestMs);
+  return clamp(date.getTime(), earliestMs, latestMs);
 }
 
 export function createZipInput(entry: ZipEntry): ZipInputFile {

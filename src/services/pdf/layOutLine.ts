@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clamp } from '../clamp';
 import { levelRuns } from './levelRuns';
 import { type MeasuredLine, RIGHT_ANGLE, type TextRun } from './measureLine';
 import { mergeRuns, splitSingleRun } from './regroupRuns';

@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clamp } from '../clamp';
 import type { TextRun } from './measureLine';
 
 /** How far a run may be moved into a band, as a share of its height. */

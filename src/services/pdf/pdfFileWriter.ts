@@ -1,5 +1,6 @@
 import { zlibSync } from 'fflate';
 import {
+  mergeUint8Arrays,
   PDFContext,
   PDFCrossRefSection,
   type PDFObject,
@@ -46,16 +47,6 @@ function serializeObject(object: PDFObject): (Uint8Array | string)[] {
   return [`${object.dict}\nstream\n`, object.contents, '\nendstream'];
 }
 
-function concatenateBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
-
 /**
  * Streams pdf-lib objects to `file`. pdf-lib's own `save` holds every image in memory twice and
  * copies each one byte by byte.
@@ -93,7 +84,7 @@ export function createPdfFileWriter(file: FileWriter): PdfFileWriter {
   }
 
   async function writePendingParts(): Promise<void> {
-    const bytes = concatenateBytes(pendingParts.splice(0));
+    const bytes = mergeUint8Arrays(pendingParts.splice(0));
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
       await yieldToEventLoop();
       const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);

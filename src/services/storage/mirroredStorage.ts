@@ -52,21 +52,21 @@ export function createMirroredStorage({
       const mirroredKeys = await listMirroredKeys();
       const unreadKeys = [...new Set([...storedKeys, ...mirroredKeys])];
 
+      // A failed repair must not prevent reading. The next launch attempts it again.
+      async function acceptEitherCopy(key: string, storedValue?: string): Promise<void> {
+        if (storedValue !== undefined && accept(key, storedValue)) {
+          if (mirroredKeys.has(key)) return;
+          await fileSystem.writeFile(getMirrorPath(key), storedValue).catch(() => {});
+        } else if (mirroredKeys.has(key)) {
+          const value = await fileSystem.readText(getMirrorPath(key));
+          if (accept(key, value)) await writeStorageCopy(key, value).catch(() => {});
+        }
+      }
+
       while (unreadKeys.length > 0) {
         const keys = unreadKeys.splice(0, KEYS_PER_READ);
         const storedValues = await keyValueStorage.readValues(keys);
-        // A failed repair must not prevent reading. The next launch attempts it again.
-        for (const key of keys) {
-          const storedValue = storedValues[key];
-          if (storedValue !== undefined && accept(key, storedValue)) {
-            if (!mirroredKeys.has(key)) {
-              await fileSystem.writeFile(getMirrorPath(key), storedValue).catch(() => {});
-            }
-          } else if (mirroredKeys.has(key)) {
-            const value = await fileSystem.readText(getMirrorPath(key));
-            if (accept(key, value)) await writeStorageCopy(key, value).catch(() => {});
-          }
-        }
+        for (const key of keys) await acceptEitherCopy(key, storedValues[key]);
       }
     },
 
